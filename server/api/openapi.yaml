@@ -1,0 +1,537 @@
+openapi: 3.0.3
+info:
+  title: Medley API
+  version: 0.1.0
+  description: |
+    Text limits count Unicode code points. The client generates the UUID of anything that costs
+    credits; a repeated request returns the first result and is charged once.
+security:
+  - bearer: []
+
+paths:
+  # Accounts
+  /healthz:
+    get:
+      operationId: getHealth
+      security: []
+      responses:
+        '200': { description: The server is ready to serve. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/anonymous:
+    post:
+      operationId: createGuest
+      security: []
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GuestRequest' } } } }
+      responses:
+        '200': { description: A new guest and its session., content: { application/json: { schema: { $ref: '#/components/schemas/SignInResult' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/magic-link:
+    post:
+      operationId: sendSignInEmail
+      security: []
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SignInEmailRequest' } } } }
+      responses:
+        '200': { description: The email was sent., content: { application/json: { schema: { $ref: '#/components/schemas/SignInEmailResult' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/link:
+    get:
+      operationId: getSignInPage
+      description: The page that an emailed link opens. It hands the token to the app and consumes nothing.
+      security: []
+      parameters:
+        - { name: token, in: query, required: true, schema: { type: string } }
+      responses:
+        '200': { description: An HTML page., content: { text/html: { schema: { type: string } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/verify:
+    post:
+      operationId: verifyEmail
+      security: []
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/EmailProof' } } } }
+      responses:
+        '200': { description: The account of the address and a session., content: { application/json: { schema: { $ref: '#/components/schemas/SignInResult' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/convert:
+    post:
+      operationId: convertGuest
+      description: Gives the calling guest an email address and keeps its data.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/EmailProof' } } } }
+      responses:
+        '200': { description: The account and a new session., content: { application/json: { schema: { $ref: '#/components/schemas/SignInResult' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      responses:
+        '204': { description: The calling session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /account:
+    get:
+      operationId: getAccount
+      responses:
+        '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /settings:
+    get:
+      operationId: getSettings
+      responses:
+        '200': { description: The caller's settings., content: { application/json: { schema: { $ref: '#/components/schemas/Settings' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateSettings
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/Settings' } } } }
+      responses:
+        '200': { description: The stored settings., content: { application/json: { schema: { $ref: '#/components/schemas/Settings' } } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Credits and purchases
+  /credits/ledger:
+    get:
+      operationId: listLedgerEntries
+      parameters: [{ $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: '50 entries, newest first.', content: { application/json: { schema: { $ref: '#/components/schemas/LedgerPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Catalog
+  /models:
+    get:
+      operationId: listModels
+      responses:
+        '200': { description: Every model of the catalog., content: { application/json: { schema: { $ref: '#/components/schemas/ModelList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Chat
+  /chat:
+    post:
+      operationId: sendPrompt
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ChatRequest' } } } }
+      responses:
+        '200': { $ref: '#/components/responses/ReplyStream' }
+        default: { $ref: '#/components/responses/Error' }
+  /messages/{id}/replies:
+    post:
+      operationId: createReply
+      description: Adds another reply to a prompt and selects it.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ReplyRequest' } } } }
+      responses:
+        '200': { $ref: '#/components/responses/ReplyStream' }
+        default: { $ref: '#/components/responses/Error' }
+  /messages/{id}/events:
+    get:
+      operationId: followReply
+      description: Replays a reply from its start, then continues live.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { $ref: '#/components/responses/ReplyStream' }
+        default: { $ref: '#/components/responses/Error' }
+  /messages/{id}/stop:
+    post:
+      operationId: stopReply
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The reply has ended. }
+        default: { $ref: '#/components/responses/Error' }
+  /messages/{id}/select:
+    post:
+      operationId: selectMessage
+      description: Selects the most recent branch through a message, and ends an undecided comparison.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: The first page of that branch., content: { application/json: { schema: { $ref: '#/components/schemas/MessagePage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /messages/{id}/report:
+    post:
+      operationId: reportReply
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ReplyReport' } } } }
+      responses:
+        '204': { description: The report is stored for the operator. }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations:
+    get:
+      operationId: listConversations
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { name: query, in: query, description: 'Literal text of at most 200 characters, found in titles and messages in any letter case.', schema: { type: string } }
+      responses:
+        '200': { description: '30 conversations, pinned first, then newest first.', content: { application/json: { schema: { $ref: '#/components/schemas/ConversationPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/{id}:
+    patch:
+      operationId: updateConversation
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ConversationUpdate' } } } }
+      responses:
+        '200': { description: The changed conversation., content: { application/json: { schema: { $ref: '#/components/schemas/Conversation' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteConversation
+      description: Stops and charges any running reply first.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The conversation and its messages are deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/{id}/export:
+    get:
+      operationId: exportConversation
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: The selected branch., content: { application/json: { schema: { $ref: '#/components/schemas/ConversationExport' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/{id}/messages:
+    get:
+      operationId: listMessages
+      parameters: [{ $ref: '#/components/parameters/Id' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: '40 messages of the selected branch, newest first.', content: { application/json: { schema: { $ref: '#/components/schemas/MessagePage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Files
+  /uploads:
+    post:
+      operationId: createUpload
+      requestBody: { $ref: '#/components/requestBodies/File' }
+      responses:
+        '200': { description: The stored file., content: { application/json: { schema: { $ref: '#/components/schemas/Upload' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /files/{key}:
+    get:
+      operationId: getFile
+      description: Serves a stored file by the signed URL that another response gave. Supports range requests.
+      security: []
+      parameters:
+        - { name: key, in: path, required: true, schema: { type: string } }
+        - { name: expires, in: query, required: true, schema: { type: integer } }
+        - { name: signature, in: query, required: true, schema: { type: string } }
+      responses:
+        '200': { description: The file., content: { application/octet-stream: { schema: { type: string, format: binary } } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Documents, text tools and photos
+
+  # Media jobs and the library
+
+  # Voices
+
+  # Watch pairing
+
+components:
+  securitySchemes:
+    bearer: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    Cursor: { name: cursor, in: query, description: The nextCursor of the previous page., schema: { type: string } }
+
+  requestBodies:
+    File:
+      required: true
+      content:
+        multipart/form-data:
+          schema:
+            type: object
+            required: [file]
+            properties:
+              file: { type: string, format: binary }
+
+  responses:
+    Error:
+      description: The request was refused or failed. A 429 has a Retry-After header.
+      content: { application/json: { schema: { $ref: '#/components/schemas/ApiError' } } }
+    ReplyStream:
+      description: |
+        Server-sent events: `start` (ReplyStartEvent), any number of `reasoning` and `delta`
+        (TextEvent), at most one `sources` (SourcesEvent), then exactly one `done` (ReplyDoneEvent)
+        or `error` (ApiError).
+      content: { text/event-stream: { schema: { type: string } } }
+
+  schemas:
+    ErrorCode:
+      type: string
+      enum:
+        - unauthorized
+        - insufficient_credits
+        - plan_required
+        - not_found
+        - conflict
+        - credits_reserved
+        - payload_too_large
+        - invalid_request
+        - invalid_code
+        - invalid_receipt
+        - vision_required
+        - unsupported_format
+        - password_protected
+        - character_limit_exceeded
+        - duration_exceeded
+        - empty_document
+        - rate_limited
+        - provider_error
+        - provider_timeout
+        - provider_refusal
+        - unavailable
+        - internal_error
+    ApiError:
+      type: object
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string, description: 'Technical English. For provider_refusal, the reason that the provider gave, or empty.' }
+
+    # Accounts
+    Plan: { type: string, enum: [free, plus, pro] }
+    User:
+      type: object
+      required: [id, isAnonymous, createdAt, plan, creditBalance, adsEnabled]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        isAnonymous: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        plan: { $ref: '#/components/schemas/Plan' }
+        subscriptionExpiresAt: { type: string, format: date-time }
+        creditBalance: { type: integer }
+        adsEnabled: { type: boolean }
+    GuestRequest:
+      type: object
+      properties:
+        deviceName: { type: string, x-oapi-codegen-extra-tags: { validate: max=100 } }
+    SignInEmailRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, description: Trimmed and case-insensitive. }
+        codeChallenge:
+          type: string
+          description: The base64url SHA-256 of codeVerifier. Without it the email has a code and no link.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,len=43,base64rawurl' }
+    SignInEmailResult:
+      type: object
+      required: [resendDelaySeconds]
+      properties:
+        resendDelaySeconds: { type: integer }
+    EmailProof:
+      type: object
+      description: Either email and code, or linkToken and codeVerifier.
+      properties:
+        email: { type: string, x-oapi-codegen-extra-tags: { validate: required_without=LinkToken } }
+        code: { type: string, x-oapi-codegen-extra-tags: { validate: required_without=LinkToken } }
+        linkToken: { type: string }
+        codeVerifier: { type: string, x-oapi-codegen-extra-tags: { validate: required_with=LinkToken } }
+        deviceName: { type: string, x-oapi-codegen-extra-tags: { validate: max=100 } }
+    SignInResult:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    Settings:
+      type: object
+      required: [defaultModelId, voiceId, speechRate, temperature, systemPrompt, wakeWordEnabled, uiLanguage]
+      properties:
+        defaultModelId: { type: string, x-oapi-codegen-extra-tags: { validate: required } }
+        voiceId: { type: string, x-oapi-codegen-extra-tags: { validate: 'required,max=64' } }
+        speechRate: { type: number, format: double, x-oapi-codegen-extra-tags: { validate: 'min=0.5,max=2' } }
+        temperature: { type: number, format: double, x-oapi-codegen-extra-tags: { validate: 'min=0,max=1.5' } }
+        systemPrompt: { type: string, x-oapi-codegen-extra-tags: { validate: max=4000 } }
+        wakeWordEnabled: { type: boolean }
+        uiLanguage: { type: string, enum: [system, en, es, zh], x-oapi-codegen-extra-tags: { validate: oneof=system en es zh } }
+
+    # Credits and purchases
+    LedgerReason: { type: string, enum: [signup, daily_grant, purchase, subscription, usage, refund, merge, adjustment] }
+    LedgerFeature: { type: string, enum: [chat, search, rewrite, translate, grammar, summarize, find, scan, analysis, image, image_edit, video, music, sfx] }
+    CreditLedger:
+      type: object
+      required: [id, userId, delta, reason, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        delta: { type: integer }
+        reason: { $ref: '#/components/schemas/LedgerReason' }
+        refId: { type: string }
+        feature: { $ref: '#/components/schemas/LedgerFeature' }
+        detail: { type: string, description: 'The model name for usage and refunds, the product id for purchases.' }
+        createdAt: { type: string, format: date-time }
+    LedgerPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CreditLedger' } }
+        nextCursor: { type: string }
+
+    # Catalog
+    ModelKind: { type: string, enum: [chat, search, image, video, music, sfx] }
+    ModelTier: { type: string, enum: [free, paid] }
+    ModelAvatar: { type: string, enum: [bolt, brain, eye, globe, feather, sparkle] }
+    ModelInfo:
+      type: object
+      required: [id, kind, displayName, avatar, supportsVision, supportsReasoning, tier]
+      properties:
+        id: { type: string }
+        kind: { $ref: '#/components/schemas/ModelKind' }
+        displayName: { type: string }
+        description: { type: object, description: The model's purpose by language code., additionalProperties: { type: string } }
+        avatar: { $ref: '#/components/schemas/ModelAvatar' }
+        supportsVision: { type: boolean }
+        supportsReasoning: { type: boolean }
+        tier: { $ref: '#/components/schemas/ModelTier' }
+        costPer1kTokens: { type: integer }
+        reservedInputTokens: { type: integer }
+        costPerJob: { type: integer }
+    ModelList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ModelInfo' } }
+
+    # Chat
+    ChatRequest:
+      type: object
+      required: [conversationId, messageId, modelId, text]
+      properties:
+        conversationId: { type: string, format: uuid, description: A new id creates the conversation., x-oapi-codegen-extra-tags: { validate: required } }
+        messageId: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        modelId: { type: string, x-oapi-codegen-extra-tags: { validate: required } }
+        text: { type: string, description: 'At most 4,000 characters; empty only with an attachment.', x-oapi-codegen-extra-tags: { validate: max=4000 } }
+        parentId: { type: string, format: uuid, nullable: true, description: Absent continues the selected branch; null starts a branch at the root. }
+        attachmentIds:
+          type: array
+          description: At most four uploaded images or imported documents.
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: 'max=4,unique' }
+        compareModelId: { type: string, description: A second model that answers the same prompt. Its reply is listed in the start event. }
+        isSpoken: { type: boolean, description: Asks the model for a short answer that suits being read aloud. }
+    ReplyRequest:
+      type: object
+      required: [replyId, modelId]
+      properties:
+        replyId: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        modelId: { type: string, x-oapi-codegen-extra-tags: { validate: required } }
+        isSpoken: { type: boolean }
+    Source:
+      type: object
+      required: [url, title]
+      properties:
+        url: { type: string }
+        title: { type: string }
+    Attachment:
+      type: object
+      required: [id, kind]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { type: string, enum: [image, document] }
+        url: { type: string }
+        width: { type: integer }
+        height: { type: integer }
+        fileName: { type: string }
+    MessageRole: { type: string, enum: [user, assistant] }
+    MessageStatus: { type: string, enum: [streaming, done, stopped, failed] }
+    Message:
+      type: object
+      required: [id, conversationId, role, text, modelId, status, creditsCharged, versionIds, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        conversationId: { type: string, format: uuid }
+        parentId: { type: string, format: uuid, x-go-type-skip-optional-pointer: false }
+        role: { $ref: '#/components/schemas/MessageRole' }
+        text: { type: string }
+        reasoning: { type: string }
+        modelId: { type: string }
+        status: { $ref: '#/components/schemas/MessageStatus' }
+        attachments: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
+        sources: { type: array, items: { $ref: '#/components/schemas/Source' } }
+        cutoffReason: { type: string, enum: [length, balance], description: Why a finished reply is incomplete. }
+        errorCode: { $ref: '#/components/schemas/ErrorCode' }
+        refusalReason: { type: string }
+        creditsCharged: { type: integer }
+        inputTokens: { type: integer }
+        outputTokens: { type: integer }
+        reasoningMs: { type: integer }
+        durationMs: { type: integer }
+        historyStartId: { type: string, format: uuid, x-go-type-skip-optional-pointer: false, description: 'The oldest message that the model was sent, when older ones were left out.' }
+        isComparing: { type: boolean, description: This reply and a sibling wait for the user to keep one. }
+        versionIds: { type: array, description: 'This message and its siblings, oldest first.', items: { type: string, format: uuid } }
+        createdAt: { type: string, format: date-time }
+    MessagePage:
+      type: object
+      required: [items, conversation]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        nextCursor: { type: string }
+        conversation: { $ref: '#/components/schemas/Conversation' }
+    Conversation:
+      type: object
+      required: [id, title, modelId, preview, isPinned, createdAt, updatedAt]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        modelId: { type: string }
+        preview: { type: string, description: 'The start of the last message or, in a search result, the matching excerpt.' }
+        isPinned: { type: boolean }
+        systemPromptSnapshot: { type: string, description: Left out of lists. }
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+    ConversationPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Conversation' } }
+        nextCursor: { type: string }
+    ConversationUpdate:
+      type: object
+      properties:
+        title: { type: string, x-go-type-skip-optional-pointer: false, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' } }
+        isPinned: { type: boolean, x-go-type-skip-optional-pointer: false }
+    ConversationExport:
+      type: object
+      required: [markdown]
+      properties:
+        markdown: { type: string }
+    ReplyReport:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, enum: [harmful, incorrect, other], x-oapi-codegen-extra-tags: { validate: oneof=harmful incorrect other } }
+    ReplyStartEvent:
+      type: object
+      required: [id, messages]
+      properties:
+        id: { type: string, format: uuid }
+        messages: { type: array, description: 'For a POST, the replies and then their prompt; otherwise empty.', items: { $ref: '#/components/schemas/Message' } }
+    TextEvent:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string }
+    SourcesEvent:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Source' } }
+    ReplyDoneEvent:
+      type: object
+      required: [message, creditBalance]
+      properties:
+        message: { $ref: '#/components/schemas/Message' }
+        creditBalance: { type: integer }
+
+    # Files
+    Upload:
+      type: object
+      required: [id, url]
+      properties:
+        id: { type: string, format: uuid }
+        url: { type: string }
+        width: { type: integer }
+        height: { type: integer }
+        durationSeconds: { type: number, format: double }
+
+    # Documents, text tools and photos
+
+    # Media jobs and the library
+
+    # Voices
+
+    # Watch pairing

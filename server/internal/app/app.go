@@ -1,0 +1,90 @@
+// Package app builds the services from the dependencies that an entry point passes in.
+package app
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/redis/go-redis/v9"
+
+	"medley/server/internal/account"
+	"medley/server/internal/catalog"
+	"medley/server/internal/chat"
+	"medley/server/internal/completion"
+	"medley/server/internal/config"
+	"medley/server/internal/credit"
+	"medley/server/internal/httpapi"
+	"medley/server/internal/mail"
+	"medley/server/internal/objectstore"
+	"medley/server/internal/provider"
+	"medley/server/internal/ratelimit"
+	"medley/server/internal/settings"
+	"medley/server/internal/upload"
+)
+
+// Dependencies are what an entry point provides.
+type Dependencies struct {
+	Config      config.Config
+	Pool        *pgxpool.Pool
+	CatalogYAML []byte
+	Timeouts    completion.Timeouts
+	Now         func() time.Time
+}
+
+// App is one process's services.
+type App struct {
+	*httpapi.Server
+	redis *redis.Client
+}
+
+// New builds the services. The caller closes the App, and then the pool.
+func New(dependencies Dependencies) (*App, error) {
+	configuration, pool, now := dependencies.Config, dependencies.Pool, dependencies.Now
+	models, err := catalog.Parse(dependencies.CatalogYAML, provider.CreateAdapter)
+	if err != nil {
+		return nil, fmt.Errorf("CATALOG_FILE: %w", err)
+	}
+	mailSender, err := mail.NewSender(configuration.Mail)
+	if err != nil {
+		return nil, err
+	}
+	redisOptions, err := redis.ParseURL(configuration.RedisURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	redisClient := redis.NewClient(redisOptions)
+
+	objects := objectstore.NewStore(configuration.Storage)
+	urls := objectstore.NewURLSigner(configuration.Secret, configuration.PublicURL, now)
+	credits := credit.NewService(pool, now)
+	completions := completion.NewClient(dependencies.Timeouts)
+	server := &httpapi.Server{
+		Config:  configuration.HTTP,
+		Pool:    pool,
+		Limiter: ratelimit.NewLimiter(redisClient),
+		Catalog: models,
+		Objects: objects,
+		URLs:    urls,
+		Credits: credits,
+	}
+
+	server.Settings = settings.NewService(pool, models)
+	server.Accounts = account.NewService(account.Dependencies{
+		Pool: pool, Credits: credits, Mail: mailSender, Now: now,
+		Secret: configuration.Secret, PublicURL: configuration.PublicURL, Limits: configuration.AccountLimits,
+	})
+
+	server.Chat = chat.NewService(chat.Dependencies{
+		Pool: pool, Catalog: models, Credits: credits, Completions: completions, Objects: objects, URLs: urls,
+	})
+
+	server.Uploads = upload.NewService(pool, objects, urls)
+
+	return &App{Server: server, redis: redisClient}, nil
+}
+
+// Close releases the App's connections.
+func (a *App) Close() error {
+	return a.redis.Close()
+}

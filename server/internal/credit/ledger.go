@@ -1,0 +1,42 @@
+package credit
+
+import (
+	"context"
+	"fmt"
+	"math"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"medley/server/api"
+	"medley/server/internal/cursor"
+	"medley/server/internal/postgres"
+)
+
+const ledgerPageSize = 50
+
+type ledgerRow struct {
+	api.CreditLedger
+	Position int64
+}
+
+// ListEntries returns one page of the user's ledger, newest first.
+func (s *Service) ListEntries(ctx context.Context, userID uuid.UUID, pageCursor string) (api.LedgerPage, error) {
+	beforePosition, err := cursor.Decode[int64](pageCursor, math.MaxInt64)
+	if err != nil {
+		return api.LedgerPage{}, err
+	}
+	rows, err := postgres.QueryAll(ctx, s.pool, pgx.RowToStructByName[ledgerRow], `
+		SELECT id, user_id, delta, reason, ref_id, feature, detail, created_at, position
+		FROM credit_ledger WHERE user_id = $1 AND position < $2
+		ORDER BY position DESC LIMIT $3`, userID, beforePosition, ledgerPageSize+1)
+	if err != nil {
+		return api.LedgerPage{}, fmt.Errorf("list ledger entries: %w", err)
+	}
+	rows, nextCursor := cursor.CutPage(rows, ledgerPageSize, func(row ledgerRow) int64 { return row.Position })
+	entries := make([]api.CreditLedger, len(rows))
+	for index, row := range rows {
+		entries[index] = row.CreditLedger
+	}
+	return api.LedgerPage{Items: entries, NextCursor: nextCursor}, nil
+}

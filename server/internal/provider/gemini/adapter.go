@@ -1,0 +1,52 @@
+// Package gemini adapts the Gemini API protocol.
+package gemini
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"time"
+
+	"google.golang.org/genai"
+
+	"medley/server/internal/catalog"
+)
+
+// Adapter calls one provider.
+type Adapter struct {
+	client *genai.Client
+}
+
+// NewAdapter returns an Adapter for the server at baseURL.
+func NewAdapter(baseURL, apiKey string, httpClient *http.Client) (*Adapter, error) {
+	// With an empty key the SDK would read one from the environment.
+	if apiKey == "" {
+		apiKey = "none"
+	}
+	client, err := genai.NewClient(context.Background(), &genai.ClientConfig{
+		Backend:     genai.BackendGeminiAPI,
+		APIKey:      apiKey,
+		HTTPClient:  httpClient,
+		HTTPOptions: genai.HTTPOptions{BaseURL: baseURL, APIVersion: "v1beta"},
+	})
+	if err != nil {
+		return nil, fmt.Errorf("create Gemini client: %w", err)
+	}
+	return &Adapter{client: client}, nil
+}
+
+// convertError removes the provider's message from an SDK error and classifies the failure.
+func convertError(err error) error {
+	apiError, ok := errors.AsType[genai.APIError](err)
+	if !ok {
+		return err
+	}
+	for _, detail := range apiError.Details {
+		retryDelay, _ := detail["retryDelay"].(string)
+		if delay, err := time.ParseDuration(retryDelay); err == nil {
+			return &catalog.RetryableError{StatusCode: apiError.Code, RetryAfter: delay}
+		}
+	}
+	return catalog.NewHTTPError(apiError.Code, apiError.Status, nil)
+}

@@ -1,0 +1,47 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#9333EA';
+
+const config: ExpoConfig = {
+  name: 'Medley',
+  slug: 'medley',
+  scheme: 'medley',
+  version: '0.1.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: 'app.medley', supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: 'app.medley',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 96,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#121212' },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Medley opens the photos that you choose to ask about or edit.',
+        cameraPermission: 'Medley uses the camera for photos that you want to ask about or scan.',
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,11 @@
+import type { System } from '@/services/system';
+
+export const browserSystem: System = {
+  deviceName: 'Browser preview',
+  async shareText(text) {
+    window.alert(`The phone’s share sheet would open with:\n\n${text}`);
+  },
+  async openAppSettings() {
+    window.alert('The phone’s settings for Medley would open.');
+  },
+};

@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { spacing } from '@/constants/tokens';
+import { useNow } from '@/hooks/use-now';
+import type { Conversation } from '@/services/api/generated';
+import { getConversationGroup, type ConversationGroup } from '@/utils/conversation-groups';
+
+import { ConversationMenu } from '../ConversationMenu';
+import { ConversationRow } from './ConversationRow';
+
+/** Lets the last row scroll clear of the New chat button. */
+const BOTTOM_PADDING = 88;
+
+type ListItem =
+  { type: 'label'; key: ConversationGroup } | { type: 'conversation'; key: string; conversation: Conversation };
+
+interface ConversationListProps {
+  conversations: Conversation[];
+  searchText: string;
+  onRefresh: () => Promise<unknown>;
+  onEndReached: () => void;
+}
+
+export function ConversationList({ conversations, searchText, onRefresh, onEndReached }: ConversationListProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [menuConversation, setMenuConversation] = useState<Conversation>();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshList() {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  }
+
+  function renderItem({ item }: { item: ListItem }) {
+    if (item.type === 'label') {
+      return (
+        <View style={styles.label}>
+          <SectionLabel>{t(`chat.list.groups.${item.key}`)}</SectionLabel>
+        </View>
+      );
+    }
+    return (
+      <ConversationRow
+        conversation={item.conversation}
+        searchText={searchText}
+        now={now}
+        onOpenMenu={setMenuConversation}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={buildItems(conversations, now)}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {menuConversation && (
+        <ConversationMenu conversation={menuConversation} onClose={() => setMenuConversation(undefined)} />
+      )}
+    </>
+  );
+}
+
+function buildItems(conversations: Conversation[], now: number): ListItem[] {
+  const items: ListItem[] = [];
+  let currentGroup: ConversationGroup | undefined;
+  for (const conversation of conversations) {
+    const group = getConversationGroup(conversation, now);
+    if (group !== currentGroup) items.push({ type: 'label', key: group });
+    currentGroup = group;
+    items.push({ type: 'conversation', key: conversation.id, conversation });
+  }
+  return items;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: BOTTOM_PADDING },
+  label: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { sizes, spacing, type Tint } from '@/constants/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  tint?: Tint;
+  /** Short text at the right. */
+  value?: string;
+  /** Replaces the chevron of a pressable row; null removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, description, icon, tint = 'violet', value, trailing, onPress, isDestructive, isDisabled } = props;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tint={isDestructive ? 'red' : tint} />}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'onSurface'}>
+          {title}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="onSurfaceVariant" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing === undefined ? onPress && <Icon name="chevron-right" /> : trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} disabled={isDisabled} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md - spacing.xxs,
+  },
+  text: { flex: 1 },
+  value: { flexShrink: 1, maxWidth: '50%' },
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { MAX_SEARCH_LENGTH } from '@/constants/limits';
+
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      isFilled
+      icon="magnify"
+      label={label}
+      value={value}
+      onChangeText={onChangeText}
+      maxLength={MAX_SEARCH_LENGTH}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      trailing={
+        value !== '' && <IconButton icon="close" label={t('common.clearSearch')} onPress={() => onChangeText('')} />
+      }
+    />
+  );
+}

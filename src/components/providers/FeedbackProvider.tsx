@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+
+import { Button } from '@/components/common/Button';
+import { Dialog } from '@/components/common/Dialog';
+import { radius, sizes } from '@/constants/tokens';
+import { FeedbackContext, type ConfirmOptions, type Feedback, type SnackbarOptions } from '@/hooks/use-feedback';
+
+const SNACKBAR_MS = 4000;
+const ACTION_SNACKBAR_MS = 7000;
+/** Clears the tab bar and the composer. */
+const SNACKBAR_OFFSET = 108;
+
+interface Confirmation extends ConfirmOptions {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+/** Shows the app's one snackbar and one confirmation dialog. */
+export function FeedbackProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const [snackbar, setSnackbar] = useState<SnackbarOptions & { id: number }>();
+  const [confirmation, setConfirmation] = useState<Confirmation>();
+  const [feedback] = useState<Feedback>({
+    showSnackbar: (options) => setSnackbar((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
+    askConfirmation: (options) => new Promise((resolve) => setConfirmation({ ...options, resolve })),
+  });
+
+  function answerConfirmation(isConfirmed: boolean) {
+    confirmation?.resolve(isConfirmed);
+    setConfirmation(undefined);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {confirmation && (
+        <Dialog
+          icon={confirmation.icon}
+          title={confirmation.title}
+          message={confirmation.message}
+          isDestructive={confirmation.isDestructive}
+          onClose={() => answerConfirmation(false)}
+        >
+          <Button
+            label={confirmation.confirmLabel}
+            variant={confirmation.isDestructive ? 'destructive' : 'primary'}
+            onPress={() => answerConfirmation(true)}
+          />
+          <Button
+            label={confirmation.cancelLabel ?? t('common.cancel')}
+            variant="outlined"
+            onPress={() => answerConfirmation(false)}
+          />
+        </Dialog>
+      )}
+      {snackbar && (
+        <KeyboardStickyView style={styles.snackbarLayer}>
+          <Snackbar
+            key={snackbar.id}
+            visible
+            action={snackbar.action}
+            duration={snackbar.action ? ACTION_SNACKBAR_MS : SNACKBAR_MS}
+            onDismiss={() => setSnackbar(undefined)}
+            wrapperStyle={styles.snackbarWrapper}
+            style={styles.snackbar}
+          >
+            {snackbar.message}
+          </Snackbar>
+        </KeyboardStickyView>
+      )}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbarLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  snackbarWrapper: { bottom: SNACKBAR_OFFSET, maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  snackbar: { borderRadius: radius.control },
+});

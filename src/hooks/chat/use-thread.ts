@@ -1,0 +1,42 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { Message, ModelInfo } from '@/services/api/generated';
+import { selectDraft } from '@/state/chat/drafts';
+import { createThreadQuery } from '@/state/chat/queries';
+import { followReply } from '@/state/chat/replies';
+import { settingsQuery } from '@/state/queries';
+
+import { useModels } from '../use-models';
+import { useIsOnline } from '../use-online';
+import { useAppDispatch, useAppSelector } from '../use-store';
+
+/** Loads a conversation, newest message first, and follows the replies in it that are still streaming. */
+export function useThread(conversationId: string) {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const isNew = useAppSelector((state) => selectDraft(state, conversationId).isNew ?? false);
+  const query = useInfiniteQuery({ ...createThreadQuery(conversationId), enabled: !isNew });
+  const { data, dataUpdatedAt } = query;
+  const messages = data?.pages.flatMap((page) => page.items) ?? [];
+
+  useEffect(() => {
+    if (!isOnline) return;
+    for (const message of data?.pages[0]?.items ?? []) {
+      if (message.status === 'streaming') void dispatch(followReply(message));
+    }
+  }, [data, dataUpdatedAt, isOnline, dispatch]);
+
+  return { query, messages, conversation: data?.pages[0]?.conversation, isNew };
+}
+
+/** Returns the model of the next message: the one chosen in this chat, its last one, or the user's default. */
+export function useNextModel(conversationId: string, messages: Message[]): ModelInfo | undefined {
+  const models = useModels('chat', 'search');
+  const chosenModelId = useAppSelector((state) => selectDraft(state, conversationId).modelId);
+  const defaultModelId = useQuery(settingsQuery).data?.defaultModelId;
+  const lastModelId = (messages.findLast((message) => message.isComparing) ?? messages[0])?.modelId;
+  return [chosenModelId, lastModelId, defaultModelId]
+    .map((modelId) => models.find(({ id }) => id === modelId))
+    .find(Boolean);
+}

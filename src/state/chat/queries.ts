@@ -1,0 +1,43 @@
+import { infiniteQueryOptions, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+
+import { listConversations, listMessages, type Conversation, type Message } from '@/services/api/generated';
+
+/** The first page of a conversation that this device has just started has no `conversation` yet. */
+export interface ThreadPage {
+  items: Message[];
+  nextCursor?: string;
+  conversation?: Conversation;
+}
+
+export type Thread = InfiniteData<ThreadPage, string | undefined>;
+
+const FIRST_CURSOR = undefined as string | undefined;
+
+export function createConversationsQuery(searchText = '') {
+  return infiniteQueryOptions({
+    queryKey: ['conversations', searchText],
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listConversations({ query: { cursor, query: searchText || undefined }, signal })).data,
+    initialPageParam: FIRST_CURSOR,
+    getNextPageParam: (page) => page.nextCursor,
+    ...(searchText !== '' && { meta: { isTransient: true }, gcTime: 0 }),
+  });
+}
+
+export function createThreadQuery(id: string) {
+  return infiniteQueryOptions({
+    queryKey: ['thread', id],
+    queryFn: async ({ pageParam: cursor, signal }): Promise<ThreadPage> =>
+      (await listMessages({ path: { id }, query: { cursor }, signal })).data,
+    initialPageParam: FIRST_CURSOR,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function invalidateConversations(queryClient: QueryClient) {
+  return queryClient.invalidateQueries({ queryKey: ['conversations'] });
+}
+
+export function updateThread(queryClient: QueryClient, id: string, update: (thread?: Thread) => Thread | undefined) {
+  queryClient.setQueryData<Thread>(createThreadQuery(id).queryKey, update);
+}

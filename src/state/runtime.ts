@@ -1,0 +1,70 @@
+import type { Query } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import { persistStore } from 'redux-persist';
+
+import { connectApi } from '@/services/api/connection';
+import { startConnectivityMonitor } from '@/services/connectivity';
+import type { Services } from '@/services/services';
+
+import { draftActions } from './chat/drafts';
+import { createQueryClient, createQueryPersister } from './query-client';
+import { sessionEnded } from './session';
+import { endSession, restoreSession } from './session-actions';
+import { createStore, type AppStore, type ThunkDependencies } from './store';
+
+/** Change this when a cached response no longer fits its type. */
+const QUERY_CACHE_VERSION = '1';
+
+/** The app's long-lived objects. They work without a mounted screen. */
+export interface Runtime extends ThunkDependencies {
+  store: AppStore;
+  /** Resolves once the session, the drafts and the offline cache are loaded. */
+  restored: Promise<void>;
+  stop(): void;
+}
+
+export function createRuntime(services: Services): Runtime {
+  const dependencies = { services, queryClient: createQueryClient(), queryPersister: createQueryPersister() };
+  const store = createStore(dependencies);
+  connectApi({
+    transport: services.transport,
+    getToken: () => store.getState().session.credentials?.token,
+    onUnauthorized: () => void store.dispatch(endSession()),
+    onUnreachable: () => connectivity.checkServer(),
+  });
+  const connectivity = startConnectivityMonitor();
+
+  const persistence = {
+    queryClient: dependencies.queryClient,
+    persister: dependencies.queryPersister,
+    buster: QUERY_CACHE_VERSION,
+    maxAge: Infinity,
+    // The default would drop a query's data from the cache once a refetch fails.
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }: Query) => state.data !== undefined && !meta?.isTransient,
+    },
+  };
+  let stopPersisting: (() => void) | undefined;
+
+  async function restoreState() {
+    // An unreadable cache or keychain entry starts the app without it.
+    await Promise.allSettled([
+      store.dispatch(restoreSession()),
+      new Promise<void>((resolve) => persistStore(store, null, resolve)),
+      persistQueryClientRestore(persistence),
+    ]);
+    if (!store.getState().session.credentials) {
+      store.dispatch(sessionEnded());
+      dependencies.queryClient.clear();
+    }
+    store.dispatch(draftActions.draftsRestored());
+    stopPersisting = persistQueryClientSubscribe(persistence);
+  }
+
+  function stop() {
+    connectivity.stop();
+    stopPersisting?.();
+  }
+
+  return { ...dependencies, store, restored: restoreState(), stop };
+}

@@ -1,0 +1,37 @@
+import type { SignInResult } from '@/services/api/generated';
+
+import { accountQuery } from './queries';
+import { sessionEnded, sessionStarted, type Credentials } from './session';
+import type { AppThunk } from './store';
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const stored = await services.secureStorage.getItem('session');
+    if (stored) dispatch(sessionStarted(JSON.parse(stored) as Credentials));
+  };
+}
+
+export function startSession({ token, user }: SignInResult): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, queryClient }) => {
+    const credentials = { token, userId: user.id };
+    const previousUserId = getState().session.credentials?.userId;
+    await services.secureStorage.setItem('session', JSON.stringify(credentials));
+    queryClient.setQueryData(accountQuery.queryKey, user);
+    dispatch(sessionStarted(credentials));
+    // A guest that joins an existing account gains that account's data.
+    if (previousUserId && previousUserId !== user.id) await queryClient.invalidateQueries();
+  };
+}
+
+/** Signs out on this device and deletes everything that it holds of the user. */
+export function endSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services, queryClient, queryPersister }) => {
+    dispatch(sessionEnded());
+    queryClient.clear();
+    await Promise.all([
+      services.secureStorage.removeItem('session'),
+      services.files.deleteCachedFiles(),
+      queryPersister.removeClient(),
+    ]);
+  };
+}

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { QueryClient } from '@tanstack/react-query';
+import type { Persister } from '@tanstack/react-query-persist-client';
+import { persistReducer } from 'redux-persist';
+
+import type { Services } from '@/services/services';
+
+import { draftsSlice } from './chat/drafts';
+import { streamsSlice } from './chat/streams';
+import { sessionSlice } from './session';
+
+export interface ThunkDependencies {
+  services: Services;
+  queryClient: QueryClient;
+  queryPersister: Persister;
+}
+
+const rootReducer = combineReducers({
+  session: sessionSlice.reducer,
+  drafts: draftsSlice.reducer,
+  streams: streamsSlice.reducer,
+});
+
+/** The slices that survive a restart. The session has its own, secure storage. */
+const PERSISTED_SLICES: (keyof RootState)[] = ['drafts'];
+
+export function createStore(dependencies: ThunkDependencies) {
+  const persistConfig = { key: 'state', version: 1, storage: AsyncStorage, whitelist: PERSISTED_SLICES, timeout: 0 };
+  return configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: dependencies }, serializableCheck: false, immutableCheck: false }),
+  });
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = ReturnType<typeof createStore>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;

@@ -1,0 +1,3 @@
+export function convertToPlainText(markdown: string): string {
+  return markdown;
+}

@@ -1,0 +1,26 @@
+import type { HttpTransport } from '@/services/http-transport';
+import type { SecureStorage } from '@/services/secure-storage';
+import type { Services } from '@/services/services';
+
+function createSecureStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export function createFakeServices(transport: HttpTransport): Services {
+  return {
+    transport,
+    secureStorage: createSecureStorage(),
+    files: {
+      createFormFile: jest.fn(async () => new Blob([])),
+      shareTextFile: jest.fn(),
+      deleteCachedFiles: jest.fn(),
+    },
+    photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' as const })) },
+    system: { deviceName: 'Test phone', shareText: jest.fn(), openAppSettings: jest.fn() },
+  };
+}

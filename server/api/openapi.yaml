@@ -54,7 +54,10 @@ paths:
   /auth/convert:
     post:
       operationId: convertGuest
-      description: Gives the calling guest an email address and keeps its data.
+      description: |
+        Gives the calling guest an email address and keeps its data. If the address is registered, the
+        guest is merged into that account; while the guest has work running, the answer is `conflict`
+        and the proof stays valid.
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/EmailProof' } } } }
       responses:
         '200': { description: The account and a new session., content: { application/json: { schema: { $ref: '#/components/schemas/SignInResult' } } } }
@@ -71,6 +74,32 @@ paths:
       responses:
         '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
         default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAccount
+      description: Revokes every session and detaches the email at once. A background task deletes all rows and files.
+      responses:
+        '204': { description: The deletion is recorded. }
+        default: { $ref: '#/components/responses/Error' }
+  /account/export:
+    get:
+      operationId: exportAccount
+      description: Limited to 10 requests an hour.
+      responses:
+        '200': { description: Everything stored about the caller., content: { application/json: { schema: { $ref: '#/components/schemas/AccountExport' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sessions:
+    get:
+      operationId: listSessions
+      responses:
+        '200': { description: 'The signed-in devices: the calling one, then the most recently used.', content: { application/json: { schema: { $ref: '#/components/schemas/SessionList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sessions/{id}:
+    delete:
+      operationId: revokeSession
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
   /settings:
     get:
       operationId: getSettings
@@ -85,6 +114,20 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Credits and purchases
+  /products:
+    get:
+      operationId: listProducts
+      responses:
+        '200': { description: What each product grants. Prices come from the device's store., content: { application/json: { schema: { $ref: '#/components/schemas/ProductList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /purchases:
+    post:
+      operationId: redeemReceipt
+      description: Grants a transaction once. Repeating the request succeeds and grants nothing.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseRequest' } } } }
+      responses:
+        '200': { description: The caller after the purchase., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
+        default: { $ref: '#/components/responses/Error' }
   /credits/ledger:
     get:
       operationId: listLedgerEntries
@@ -307,6 +350,7 @@ components:
           type: string
           description: The base64url SHA-256 of codeVerifier. Without it the email has a code and no link.
           x-oapi-codegen-extra-tags: { validate: 'omitempty,len=43,base64rawurl' }
+        language: { type: string, description: 'The language of the email: en, es or zh. Any other value gives English.' }
     SignInEmailResult:
       type: object
       required: [resendDelaySeconds]
@@ -327,6 +371,30 @@ components:
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
+    DeviceSession:
+      type: object
+      required: [id, kind, deviceName, isCurrent, createdAt, lastUsedAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { type: string, enum: [phone, watch] }
+        deviceName: { type: string }
+        isCurrent: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        lastUsedAt: { type: string, format: date-time, description: Accurate to an hour. }
+    SessionList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/DeviceSession' } }
+    AccountExport:
+      type: object
+      required: [exportedAt, tables]
+      properties:
+        exportedAt: { type: string, format: date-time }
+        tables:
+          type: object
+          description: The caller's rows by table name. A column that names a stored file holds its signed URL.
+          additionalProperties: { type: array, items: { type: object, additionalProperties: true } }
     Settings:
       type: object
       required: [defaultModelId, voiceId, speechRate, temperature, systemPrompt, wakeWordEnabled, uiLanguage]
@@ -340,6 +408,25 @@ components:
         uiLanguage: { type: string, enum: [system, en, es, zh], x-oapi-codegen-extra-tags: { validate: oneof=system en es zh } }
 
     # Credits and purchases
+    Product:
+      type: object
+      required: [id, kind, credits]
+      properties:
+        id: { type: string }
+        kind: { type: string, enum: [consumable, subscription] }
+        credits: { type: integer, description: 'For a subscription, the credits of each period.' }
+        plan: { $ref: '#/components/schemas/Plan' }
+    ProductList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Product' } }
+    PurchaseRequest:
+      type: object
+      required: [receipt]
+      properties:
+        receipt: { type: string, x-oapi-codegen-extra-tags: { validate: 'required,max=8192' } }
+        isRestore: { type: boolean, description: 'Also moves an active subscription from another account, without its credits.' }
     LedgerReason: { type: string, enum: [signup, daily_grant, purchase, subscription, usage, refund, merge, adjustment] }
     LedgerFeature: { type: string, enum: [chat, search, rewrite, translate, grammar, summarize, find, scan, analysis, image, image_edit, video, music, sfx] }
     CreditLedger:

@@ -11,6 +11,13 @@ CREATE TABLE users (
 );
 CREATE INDEX users_pending_deletion ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 
+-- The ids of guests that were merged into an account. Receipts issued earlier still name them.
+CREATE TABLE merged_guests (
+    guest_id uuid PRIMARY KEY,
+    user_id  uuid NOT NULL REFERENCES users ON DELETE CASCADE
+);
+CREATE INDEX merged_guests_by_user ON merged_guests (user_id);
+
 CREATE TABLE settings (
     user_id           uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
     default_model_id  text NOT NULL DEFAULT '',

@@ -43,12 +43,13 @@ type Server struct {
 	*app.App
 	Inbox *standin.Inbox
 
+	now     func() time.Time
 	closers []func()
 }
 
 // Start starts the stand-ins and builds the app. The caller serves NewHandler and calls Close.
 func Start(options Options) (*Server, error) {
-	server := &Server{}
+	server := &Server{now: options.Now}
 	if err := server.start(options); err != nil {
 		server.Close()
 		return nil, err
@@ -82,6 +83,7 @@ func (s *Server) start(options Options) error {
 		"S3_BUCKET":                 standin.Bucket,
 		"S3_ACCESS_KEY_ID":          "development",
 		"S3_SECRET_ACCESS_KEY":      "development",
+		"RECEIPT_PUBLIC_KEY":        standin.GetReceiptPublicKey(),
 		"AUTH_REQUESTS_PER_MINUTE":  "0",
 		"USER_REQUESTS_PER_MINUTE":  "0",
 		"SIGNUP_GRANTS_PER_ADDRESS": "1000000",

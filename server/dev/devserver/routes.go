@@ -16,6 +16,7 @@ func (s *Server) NewHandler() http.Handler {
 	router := httpapi.NewRouter(s.Server)
 	router.Get("/dev/mail", s.listEmails)
 	router.With(s.Authorize).Put("/dev/balance", s.setBalance)
+	router.With(s.Authorize).Post("/dev/receipts", s.issueReceipt)
 
 	return cors.Handler(cors.Options{
 		AllowedOrigins: []string{"http://localhost:*", "http://127.0.0.1:*"},

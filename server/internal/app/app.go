@@ -5,10 +5,12 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/hibiken/asynq"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/redis/go-redis/v9"
 
 	"medley/server/internal/account"
+	"medley/server/internal/billing"
 	"medley/server/internal/catalog"
 	"medley/server/internal/chat"
 	"medley/server/internal/completion"
@@ -49,6 +51,10 @@ func New(dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	receiptKey, err := billing.ParsePublicKey(configuration.Billing.ReceiptPublicKey)
+	if err != nil {
+		return nil, err
+	}
 	redisOptions, err := redis.ParseURL(configuration.RedisURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
@@ -70,8 +76,10 @@ func New(dependencies Dependencies) (*App, error) {
 	}
 
 	server.Settings = settings.NewService(pool, models)
+	server.Billing = billing.NewService(pool, credits, receiptKey, now)
 	server.Accounts = account.NewService(account.Dependencies{
 		Pool: pool, Credits: credits, Mail: mailSender, Now: now,
+		Objects: objects, URLs: urls, Tasks: asynq.NewClientFromRedisClient(redisClient),
 		Secret: configuration.Secret, PublicURL: configuration.PublicURL, Limits: configuration.AccountLimits,
 	})
 

@@ -6,6 +6,7 @@ import (
 
 	"github.com/hibiken/asynq"
 
+	"medley/server/internal/account"
 	"medley/server/internal/worker"
 )
 
@@ -13,10 +14,13 @@ import (
 func (a *App) NewWorker() *worker.Worker {
 	deleteQueuedObjects := func(ctx context.Context) error { return a.Objects.DeleteQueuedObjects(ctx, a.Pool) }
 	return &worker.Worker{
-		Redis:    a.redis,
-		Handlers: map[string]asynq.HandlerFunc{},
+		Redis: a.redis,
+		Handlers: map[string]asynq.HandlerFunc{
+			account.DeleteTaskType: a.Accounts.HandleDeleteTask,
+		},
 		PeriodicTasks: []worker.PeriodicTask{
 			{Name: "account:delete-expired-records", Interval: time.Hour, Run: a.Accounts.DeleteExpiredRecords},
+			{Name: "account:delete-requested-accounts", Interval: time.Minute, Run: a.Accounts.DeleteRequestedAccounts},
 			{Name: "chat:fail-abandoned-replies", Interval: 10 * time.Second, Run: a.Chat.FailAbandonedReplies},
 			{Name: "credit:release-expired-reservations", Interval: time.Minute, Run: a.Credits.ReleaseExpiredReservations},
 			{Name: "objectstore:delete-queued-objects", Interval: 10 * time.Second, Run: deleteQueuedObjects},

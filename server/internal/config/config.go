@@ -11,6 +11,7 @@ import (
 	"github.com/go-playground/validator/v10"
 
 	"medley/server/internal/account"
+	"medley/server/internal/billing"
 	"medley/server/internal/httpapi"
 	"medley/server/internal/mail"
 	"medley/server/internal/objectstore"
@@ -25,6 +26,7 @@ type Config struct {
 	RedisURL      string `env:"REDIS_URL,notEmpty" validate:"url"`
 	CatalogFile   string `env:"CATALOG_FILE,notEmpty"`
 
+	Billing       billing.Config
 	HTTP          httpapi.Config
 	AccountLimits account.Limits
 	Mail          mail.Config

@@ -11,6 +11,7 @@ import (
 	"medley/server/api"
 	"medley/server/internal/account"
 	"medley/server/internal/apperror"
+	"medley/server/internal/billing"
 	"medley/server/internal/catalog"
 	"medley/server/internal/chat"
 	"medley/server/internal/credit"
@@ -40,6 +41,7 @@ type Server struct {
 	Accounts *account.Service
 	Settings *settings.Service
 	Credits  *credit.Service
+	Billing  *billing.Service
 
 	Chat    *chat.Service
 	Uploads *upload.Service

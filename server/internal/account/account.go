@@ -1,4 +1,4 @@
-// Package account manages users, sign-in and sessions.
+// Package account manages users from sign-up to deletion: sign-in, sessions, merging and export.
 package account
 
 import (
@@ -7,12 +7,14 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"medley/server/api"
 	"medley/server/internal/credit"
 	"medley/server/internal/mail"
+	"medley/server/internal/objectstore"
 	"medley/server/internal/postgres"
 	"medley/server/internal/signing"
 )
@@ -30,6 +32,9 @@ type Dependencies struct {
 	Pool      *pgxpool.Pool
 	Credits   *credit.Service
 	Mail      *mail.Sender
+	Objects   *objectstore.Store
+	URLs      *objectstore.URLSigner
+	Tasks     *asynq.Client
 	Now       func() time.Time
 	Secret    string
 	PublicURL string

@@ -12,6 +12,7 @@ import (
 
 	"medley/server/api"
 	"medley/server/internal/apperror"
+	"medley/server/internal/postgres"
 )
 
 // lastUsedPrecision bounds how often a request writes last_used_at.
@@ -56,6 +57,17 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 		}
 	}
 	return session, nil
+}
+
+// ListSessions returns the sessions of the caller's user: the caller's own, then the most recently used.
+func (s *Service) ListSessions(ctx context.Context, caller Session) (api.SessionList, error) {
+	sessions, err := postgres.QueryAll(ctx, s.Pool, pgx.RowToStructByName[api.DeviceSession], `
+		SELECT id, kind, device_name, id = $2 AS is_current, created_at, last_used_at
+		FROM sessions WHERE user_id = $1 ORDER BY is_current DESC, last_used_at DESC`, caller.UserID, caller.ID)
+	if err != nil {
+		return api.SessionList{}, fmt.Errorf("list sessions: %w", err)
+	}
+	return api.SessionList{Items: sessions}, nil
 }
 
 // RevokeSession ends one of the user's sessions.

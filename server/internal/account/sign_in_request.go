@@ -37,7 +37,7 @@ func (s *Service) SendSignInEmail(ctx context.Context, request api.SignInEmailRe
 		return api.SignInEmailResult{}, fmt.Errorf("generate code: %w", err)
 	}
 	code, linkToken := fmt.Sprintf("%06d", number), rand.Text()
-	content := signInEmail{Code: code, LifetimeMinutes: int(codeLifetime.Minutes())}
+	content := newSignInEmail(request.Language, code)
 	if request.CodeChallenge != "" {
 		content.Link = s.PublicURL + "/auth/link?token=" + linkToken
 	}

@@ -2,14 +2,44 @@ package httpapi
 
 import (
 	"net/http"
+	"time"
 
 	"medley/server/api"
+	"medley/server/internal/ratelimit"
 )
+
+var accountExportRule = ratelimit.Rule{Name: "account exports per user", Count: 10, Period: time.Hour}
 
 // GetAccount implements api.ServerInterface.
 func (s *Server) GetAccount(w http.ResponseWriter, r *http.Request) {
 	user, err := s.Accounts.GetUser(r.Context(), GetUserID(r))
 	WriteResult(w, r, user, err)
+}
+
+// DeleteAccount implements api.ServerInterface.
+func (s *Server) DeleteAccount(w http.ResponseWriter, r *http.Request) {
+	writeNoContent(w, r, s.Accounts.RequestDeletion(r.Context(), GetUserID(r)))
+}
+
+// ExportAccount implements api.ServerInterface.
+func (s *Server) ExportAccount(w http.ResponseWriter, r *http.Request) {
+	if err := s.Limiter.Check(r.Context(), accountExportRule, GetUserID(r).String()); err != nil {
+		WriteError(w, r, err)
+		return
+	}
+	export, err := s.Accounts.ExportAccount(r.Context(), GetUserID(r))
+	WriteResult(w, r, export, err)
+}
+
+// ListSessions implements api.ServerInterface.
+func (s *Server) ListSessions(w http.ResponseWriter, r *http.Request) {
+	sessions, err := s.Accounts.ListSessions(r.Context(), getSession(r))
+	WriteResult(w, r, sessions, err)
+}
+
+// RevokeSession implements api.ServerInterface.
+func (s *Server) RevokeSession(w http.ResponseWriter, r *http.Request, id api.ID) {
+	writeNoContent(w, r, s.Accounts.RevokeSession(r.Context(), GetUserID(r), id))
 }
 
 // GetSettings implements api.ServerInterface.

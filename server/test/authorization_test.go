@@ -1,0 +1,101 @@
+package test
+
+import (
+	"net/http"
+	"os"
+	"regexp"
+	"strings"
+	"testing"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"go.yaml.in/yaml/v3"
+
+	"medley/server/api"
+	"medley/server/internal/httpapi"
+)
+
+var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
+
+type authenticatedRoute struct{ method, pattern string }
+
+// listAuthenticatedRoutes returns every route of the production router that openapi.yaml does not declare public.
+func (f *fixture) listAuthenticatedRoutes() []authenticatedRoute {
+	content, err := os.ReadFile("../api/openapi.yaml")
+	require.NoError(f.t, err)
+	var contract struct {
+		Paths map[string]map[string]struct{ Security *[]any }
+	}
+	require.NoError(f.t, yaml.Unmarshal(content, &contract))
+
+	var routes []authenticatedRoute
+	err = chi.Walk(httpapi.NewRouter(f.Server.Server), func(method, pattern string, _ http.Handler, _ ...func(http.Handler) http.Handler) error {
+		if security := contract.Paths[pattern][strings.ToLower(method)].Security; security == nil || len(*security) > 0 {
+			routes = append(routes, authenticatedRoute{method, pattern})
+		}
+		return nil
+	})
+	require.NoError(f.t, err)
+	require.NotEmpty(f.t, routes)
+	return routes
+}
+
+func TestEveryRoute_RefusesMissingInvalidAndRevokedToken(t *testing.T) {
+	f := newFixture(t)
+	revoked := f.createGuest()
+	revoked.send("POST", "/auth/sign-out", nil).requireSuccess()
+
+	for _, route := range f.listAuthenticatedRoutes() {
+		path := pathParameterPattern.ReplaceAllString(route.pattern, uuid.NewString())
+		for _, token := range []string{"", "invalid", revoked.token} {
+			caller := &client{t: t, url: f.url, token: token}
+
+			assert.Equal(t, http.StatusUnauthorized, caller.send(route.method, path, nil).status, route)
+		}
+	}
+}
+
+func TestEveryRoute_RefusesAnotherUsersID(t *testing.T) {
+	f := newFixture(t)
+	otherUser := f.createSubscriber()
+	// One body that is valid for every route with a path parameter. A route ignores the other fields.
+	body := object{"replyId": uuid.New(), "modelId": "swift", "reason": "other", "title": "Renamed"}
+
+	for _, route := range f.listAuthenticatedRoutes() {
+		collection, _, hasParameter := strings.Cut(route.pattern, "/{")
+		if !hasParameter {
+			continue
+		}
+		owner := f.createGuest()
+		resources := f.populateAccount(owner)
+		id, ok := resources.idsByCollection[collection]
+		require.True(t, ok, "add %s to idsByCollection in populateAccount", collection)
+		if route.pattern == "/messages/{id}/replies" {
+			id = resources.promptID
+		}
+		path := pathParameterPattern.ReplaceAllString(route.pattern, id.String())
+
+		assert.Equal(t, http.StatusNotFound, otherUser.send(route.method, path, body).status, "another user: %v", route)
+		assert.NotEqual(t, http.StatusNotFound, owner.send(route.method, path, body).status, "owner: %v", route)
+	}
+}
+
+func TestSendPrompt_RefusesAnotherUsersIDInTheBody(t *testing.T) {
+	f := newFixture(t)
+	ids := f.populateAccount(f.createGuest()).idsByCollection
+	otherUser := f.createSubscriber()
+	changes := map[string]func(*api.ChatRequest){
+		"conversation": func(request *api.ChatRequest) { request.ConversationID = ids["/conversations"] },
+		"parent":       func(request *api.ChatRequest) { request.ParentID.Set(ids["/messages"]) },
+		"upload":       func(request *api.ChatRequest) { request.AttachmentIds = []uuid.UUID{ids["/uploads"]} },
+		"document":     func(request *api.ChatRequest) { request.AttachmentIds = []uuid.UUID{ids["/documents"]} },
+	}
+	for name, change := range changes {
+		request := createModelRequest("iris")
+		change(&request)
+
+		assert.Equal(t, http.StatusNotFound, otherUser.send("POST", "/chat", request).status, name)
+	}
+}

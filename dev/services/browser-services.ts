@@ -1,14 +1,19 @@
+import { disabledCrashReporter } from '@/services/crash-reporter';
 import { createHttpTransport } from '@/services/http-transport';
 import { photoPicker } from '@/services/photo-picker';
 import type { Services } from '@/services/services';
 
+import { askChoiceInBrowser } from './browser-choice';
 import { browserFiles } from './browser-files';
 import { browserSecureStorage } from './browser-secure-storage';
 import { browserSystem } from './browser-system';
+import { createFakeBilling } from './fake-billing';
 
 /** The services of the browser preview. */
 export function createBrowserServices(): Services {
   return {
+    billing: createFakeBilling(askChoiceInBrowser),
+    crashReporter: disabledCrashReporter,
     transport: createHttpTransport(),
     secureStorage: browserSecureStorage,
     files: browserFiles,

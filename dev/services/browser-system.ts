@@ -2,6 +2,9 @@ import type { System } from '@/services/system';
 
 export const browserSystem: System = {
   deviceName: 'Browser preview',
+  setColorScheme(mode) {
+    document.documentElement.style.colorScheme = mode === 'system' ? 'light dark' : mode;
+  },
   async shareText(text) {
     window.alert(`The phone’s share sheet would open with:\n\n${text}`);
   },

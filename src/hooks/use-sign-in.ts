@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { convertGuest, createGuest, sendSignInEmail, verifyEmail } from '@/services/api/generated';
 import { createCodeChallenge, getCodeVerifier } from '@/services/pkce';
@@ -18,11 +19,12 @@ export function useCreateGuestMutation() {
 }
 
 export function useSendSignInEmailMutation() {
+  const { i18n } = useTranslation();
   const { secureStorage } = useServices();
   return useMutation({
     async mutationFn(email: string) {
       const codeChallenge = await createCodeChallenge(await getCodeVerifier(secureStorage));
-      return (await sendSignInEmail({ body: { email, codeChallenge } })).data;
+      return (await sendSignInEmail({ body: { email, codeChallenge, language: i18n.language } })).data;
     },
   });
 }

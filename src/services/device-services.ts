@@ -1,3 +1,5 @@
+import { unavailableBilling } from './billing';
+import { startCrashReporter } from './bugsnag';
 import { deviceFiles } from './files';
 import { createHttpTransport } from './http-transport';
 import { photoPicker } from './photo-picker';
@@ -8,6 +10,8 @@ import { deviceSystem } from './system';
 /** The services of a phone or tablet. */
 export function createDeviceServices(): Services {
   return {
+    billing: unavailableBilling,
+    crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
     transport: createHttpTransport(),
     secureStorage: deviceSecureStorage,
     files: deviceFiles,

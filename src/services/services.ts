@@ -1,3 +1,5 @@
+import type { Billing } from './billing';
+import type { CrashReporter } from './crash-reporter';
 import type { Files } from './files';
 import type { HttpTransport } from './http-transport';
 import type { PhotoPicker } from './photo-picker';
@@ -6,6 +8,8 @@ import type { System } from './system';
 
 /** Everything that an entry point or a test passes to the app. */
 export interface Services {
+  billing: Billing;
+  crashReporter: CrashReporter;
   transport: HttpTransport;
   secureStorage: SecureStorage;
   files: Files;

@@ -7,7 +7,10 @@ import type { AppThunk } from './store';
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     const stored = await services.secureStorage.getItem('session');
-    if (stored) dispatch(sessionStarted(JSON.parse(stored) as Credentials));
+    if (!stored) return;
+    const credentials = JSON.parse(stored) as Credentials;
+    services.crashReporter.setUserId(credentials.userId);
+    dispatch(sessionStarted(credentials));
   };
 }
 
@@ -16,6 +19,7 @@ export function startSession({ token, user }: SignInResult): AppThunk<Promise<vo
     const credentials = { token, userId: user.id };
     const previousUserId = getState().session.credentials?.userId;
     await services.secureStorage.setItem('session', JSON.stringify(credentials));
+    services.crashReporter.setUserId(user.id);
     queryClient.setQueryData(accountQuery.queryKey, user);
     dispatch(sessionStarted(credentials));
     // A guest that joins an existing account gains that account's data.
@@ -27,6 +31,7 @@ export function startSession({ token, user }: SignInResult): AppThunk<Promise<vo
 export function endSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, queryClient, queryPersister }) => {
     dispatch(sessionEnded());
+    services.crashReporter.setUserId(undefined);
     queryClient.clear();
     await Promise.all([
       services.secureStorage.removeItem('session'),

@@ -6,6 +6,7 @@ import { persistReducer } from 'redux-persist';
 
 import type { Services } from '@/services/services';
 
+import { appearanceSlice } from './appearance';
 import { draftsSlice } from './chat/drafts';
 import { streamsSlice } from './chat/streams';
 import { sessionSlice } from './session';
@@ -17,13 +18,14 @@ export interface ThunkDependencies {
 }
 
 const rootReducer = combineReducers({
+  appearance: appearanceSlice.reducer,
   session: sessionSlice.reducer,
   drafts: draftsSlice.reducer,
   streams: streamsSlice.reducer,
 });
 
 /** The slices that survive a restart. The session has its own, secure storage. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['drafts'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['appearance', 'drafts'];
 
 export function createStore(dependencies: ThunkDependencies) {
   const persistConfig = { key: 'state', version: 1, storage: AsyncStorage, whitelist: PERSISTED_SLICES, timeout: 0 };

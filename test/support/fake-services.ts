@@ -1,3 +1,4 @@
+import { unavailableBilling } from '@/services/billing';
 import type { HttpTransport } from '@/services/http-transport';
 import type { SecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
@@ -13,6 +14,8 @@ function createSecureStorage(): SecureStorage {
 
 export function createFakeServices(transport: HttpTransport): Services {
   return {
+    billing: unavailableBilling,
+    crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     transport,
     secureStorage: createSecureStorage(),
     files: {
@@ -21,6 +24,6 @@ export function createFakeServices(transport: HttpTransport): Services {
       deleteCachedFiles: jest.fn(),
     },
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' as const })) },
-    system: { deviceName: 'Test phone', shareText: jest.fn(), openAppSettings: jest.fn() },
+    system: { deviceName: 'Test phone', setColorScheme: jest.fn(), shareText: jest.fn(), openAppSettings: jest.fn() },
   };
 }

@@ -1,11 +1,13 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
+import { useReceiptDelivery } from '@/hooks/store/use-purchases';
 import { modelsQuery, settingsQuery } from '@/state/queries';
 
 /** Holds every screen that needs a session. It is mounted for as long as the user is signed in. */
 export function SignedInNavigator() {
   usePrefetchQuery(modelsQuery);
   usePrefetchQuery(settingsQuery);
+  useReceiptDelivery();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { AdCard } from '@/components/store/AdCard';
 import { spacing } from '@/constants/tokens';
 import { useNow } from '@/hooks/use-now';
 import type { Conversation } from '@/services/api/generated';
@@ -61,6 +62,7 @@ export function ConversationList({ conversations, searchText, onRefresh, onEndRe
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        ListHeaderComponent={searchText ? null : <AdCard style={styles.ad} />}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
         refreshing={isRefreshing}
@@ -90,6 +92,7 @@ function buildItems(conversations: Conversation[], now: number): ListItem[] {
 }
 
 const styles = StyleSheet.create({
+  ad: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   content: { paddingBottom: BOTTOM_PADDING },
   label: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -13,6 +13,12 @@ export class ApiUser {
     return new ApiUser(await response.json());
   }
 
+  static async signIn(email: string, deviceName = ''): Promise<ApiUser> {
+    await fetch(`${API_URL}/auth/magic-link`, { method: 'POST', body: JSON.stringify({ email }) });
+    const body = JSON.stringify({ email, code: (await readLastEmail(email)).code, deviceName });
+    return new ApiUser(await (await fetch(`${API_URL}/auth/verify`, { method: 'POST', body })).json());
+  }
+
   async sendRequest(method: string, path: string, body?: object): Promise<Response> {
     const response = await fetch(API_URL + path, {
       method,
@@ -29,6 +35,16 @@ export class ApiUser {
 
   async setBalance(creditBalance: number) {
     await this.sendRequest('PUT', '/dev/balance', { creditBalance });
+  }
+
+  async buyProduct(productId: string) {
+    const { receipt } = await this.requestJson<{ receipt: string }>('POST', '/dev/receipts', { productId });
+    await this.sendRequest('POST', '/purchases', { receipt });
+  }
+
+  /** Unlocks the paid models and adds 1,500 credits. */
+  async subscribeToPlus() {
+    await this.buyProduct('plus_monthly');
   }
 
   /** Sends a prompt, waits for its reply and returns the conversation's id. */

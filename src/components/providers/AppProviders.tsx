@@ -10,18 +10,18 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ServicesContext } from '@/hooks/use-services';
-import { i18n } from '@/services/i18n';
 import type { Runtime } from '@/state/runtime';
 
 import { AppearanceProvider } from './AppearanceProvider';
+import { ErrorBoundary } from './ErrorBoundary';
 import { FeedbackProvider } from './FeedbackProvider';
+import { LanguageProvider } from './LanguageProvider';
 
 const FONT_FILES = {
   Inter_400Regular,
@@ -51,19 +51,21 @@ export function AppProviders({ runtime, children }: { runtime: Runtime; children
     <ServicesContext value={runtime.services}>
       <StoreProvider store={runtime.store}>
         <QueryClientProvider client={runtime.queryClient}>
-          <I18nextProvider i18n={i18n}>
+          <LanguageProvider>
             <GestureHandlerRootView>
               <SafeAreaProvider>
                 <KeyboardProvider>
                   <AppearanceProvider>
-                    <FeedbackProvider>
-                      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-                    </FeedbackProvider>
+                    <ErrorBoundary crashReporter={runtime.services.crashReporter}>
+                      <FeedbackProvider>
+                        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                      </FeedbackProvider>
+                    </ErrorBoundary>
                   </AppearanceProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
-          </I18nextProvider>
+          </LanguageProvider>
         </QueryClientProvider>
       </StoreProvider>
     </ServicesContext>

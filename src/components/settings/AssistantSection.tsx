@@ -1,0 +1,91 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowCard } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { ModelSheet } from '@/components/common/ModelSheet';
+import { QueryFallback } from '@/components/common/QueryFallback';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { ListSkeleton } from '@/components/common/Skeleton';
+import { useModel, useModels } from '@/hooks/use-models';
+import { useUpdateSettings } from '@/hooks/use-settings';
+import type { Settings } from '@/services/api/generated';
+import { settingsQuery } from '@/state/queries';
+
+import { SliderRow } from './SliderRow';
+
+const MAX_TEMPERATURE = 1.5;
+
+export function AssistantSection() {
+  const { t } = useTranslation();
+  const query = useQuery(settingsQuery);
+  return (
+    <>
+      <SectionLabel>{t('settings.sections.assistant')}</SectionLabel>
+      {query.data ? (
+        <AssistantRows settings={query.data} />
+      ) : (
+        <RowCard>
+          <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />
+        </RowCard>
+      )}
+    </>
+  );
+}
+
+function AssistantRows({ settings }: { settings: Settings }) {
+  const { t } = useTranslation();
+  const models = useModels('chat', 'search');
+  const defaultModel = useModel(settings.defaultModelId);
+  const { mutate: updateSettings } = useUpdateSettings();
+  const [isChoosingModel, setIsChoosingModel] = useState(false);
+  return (
+    <>
+      <RowCard>
+        <ListRow
+          icon="robot-outline"
+          tint="pink"
+          title={t('settings.model.title')}
+          description={defaultModel?.displayName}
+          onPress={() => setIsChoosingModel(true)}
+        />
+        <ListRow
+          icon="script-text-outline"
+          tint="indigo"
+          title={t('settings.instructions.title')}
+          description={t(settings.systemPrompt ? 'settings.instructions.inUse' : 'settings.instructions.description')}
+          onPress={() => router.push('/settings/instructions')}
+        />
+        <SliderRow
+          icon="dice-5-outline"
+          tint="orange"
+          title={t('settings.temperature.title')}
+          value={settings.temperature}
+          minimum={0}
+          maximum={MAX_TEMPERATURE}
+          step={0.1}
+          formatValue={(value) => t('common.number', { value, minimumFractionDigits: 1 })}
+          describeValue={(value) => t(`settings.temperature.${getTemperatureLevel(value)}`)}
+          onChange={(temperature) => updateSettings({ temperature })}
+        />
+      </RowCard>
+      {isChoosingModel && (
+        <ModelSheet
+          title={t('settings.model.title')}
+          footnote={t('settings.model.note')}
+          models={models}
+          selectedModelId={settings.defaultModelId}
+          onSelect={(model) => updateSettings({ defaultModelId: model.id })}
+          onClose={() => setIsChoosingModel(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function getTemperatureLevel(temperature: number) {
+  if (temperature < 0.5) return 'low';
+  return temperature <= 1 ? 'medium' : 'high';
+}

@@ -216,7 +216,7 @@ describe('a rendering error', () => {
     expect(services.crashReporter.reportError).toHaveBeenCalledWith(expect.any(Error));
   });
 
-  it('is left behind by Restart', async () => {
+  it('is cleared by Restart', async () => {
     const { runtime } = await crashSettings();
     runtime.queryClient.setQueryData(accountQuery.queryKey, createUser());
 

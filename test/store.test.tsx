@@ -107,6 +107,8 @@ it('shows a subscriber the renewal date', async () => {
 it('offers a Plus subscriber the upgrade', async () => {
   await renderStore({}, createStoreApi(SUBSCRIBER));
 
+  fireEvent.press(await screen.findByRole('radio', { name: /^Pro/ }));
+
   expect(await screen.findByRole('button', { name: 'Upgrade to Pro' })).toBeEnabled();
 });
 

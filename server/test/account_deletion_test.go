@@ -1,7 +1,6 @@
 package test
 
 import (
-	"os"
 	"testing"
 	"time"
 
@@ -119,9 +118,8 @@ func TestDeleteAccount_IsCompletedByItsTask(t *testing.T) {
 	f.waitUntil(func() bool { return f.countRows("users") == 0 })
 }
 
-// The Redis database at TEST_REDIS_URL is flushed. Without the variable, Redis runs in process.
 func TestDeleteAccount_SurvivesRedisDataLoss(t *testing.T) {
-	f := newFixture(t, withVariable("REDIS_URL", os.Getenv("TEST_REDIS_URL")))
+	f := newFixture(t, withTestRedis(t))
 	worker := f.NewWorker()
 	for index := range worker.PeriodicTasks {
 		worker.PeriodicTasks[index].Interval = time.Second

@@ -33,7 +33,7 @@ export function PackOffers({ offers, pendingOfferId, isDisabled, onBuy }: Offers
               ) : (
                 <Icon name="star-four-points" size={sizes.smallIcon} color="primary" />
               )}
-              <AppText variant="heading">{t('common.number', { value: pack.credits })}</AppText>
+              <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>{t('common.number', { value: pack.credits })}</AppText>
               <AppText variant="caption" color="onSurfaceVariant">
                 {pack.price}
               </AppText>
@@ -50,6 +50,6 @@ export function PackOffers({ offers, pendingOfferId, isDisabled, onBuy }: Offers
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  target: { flexGrow: 1, minWidth: '30%' },
+  target: { flexGrow: 1, flexBasis: '30%' },
   pack: { alignItems: 'center', gap: spacing.xxs, padding: spacing.md },
 });

@@ -26,7 +26,7 @@ export interface OffersProps {
   onBuy: (offer: Offer) => void;
 }
 
-/** The subscriptions. A downgrade or a cancellation is the device's store's business. */
+/** The subscriptions. The device's store handles downgrades and cancellations. */
 export function PlanOffers({
   offers,
   currentPlan,
@@ -40,7 +40,7 @@ export function PlanOffers({
   const [chosenId, setChosenId] = useState<string>();
   const plans = offers.filter((offer): offer is PlanOffer => offer.plan !== undefined);
   const isUpgrade = ({ plan }: PlanOffer) => PLAN_RANKS[plan] > PLAN_RANKS[currentPlan];
-  const selected = plans.find(({ id }) => id === chosenId) ?? plans.find(isUpgrade) ?? plans.at(-1);
+  const selected = plans.find(({ id }) => id === chosenId) ?? plans.find(({ plan }) => plan === currentPlan) ?? plans[0];
   if (!selected) return null;
 
   function selectPlan(offer: PlanOffer) {

@@ -47,6 +47,10 @@ func composeChatReply(request ChatRequest) Script {
 		script.Text = describeImage(images[0])
 	case strings.Contains(request.Model, "search"):
 		script.Text, script.Sources = readReply("search"), sampleSources
+	case strings.Contains(getNewestText(request), "Count to 200"):
+		for number := range 200 {
+			script.Text += fmt.Sprintf("Line %d of 200\n\n", number+1)
+		}
 	case strings.Contains(request.SystemPrompt, "read aloud"):
 		script.Text = readReply("spoken")
 	default:

@@ -139,7 +139,7 @@ func playScript(ctx context.Context, script Script, request ChatRequest, write f
 func writeHTTPError(w http.ResponseWriter, status int) {
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(status)
-	_ = json.NewEncoder(w).Encode(object{"type": "error", "error": object{"type": "api_error", "message": "raw provider message"}})
+	_ = json.NewEncoder(w).Encode(object{"type": "error", "error": object{"type": "api_error", "code": status, "message": "raw provider message"}})
 }
 
 func writeEvent(w http.ResponseWriter, name string, data object) {

@@ -18,6 +18,7 @@ func (a *App) NewWorker() *worker.Worker {
 		PeriodicTasks: []worker.PeriodicTask{
 			{Name: "account:delete-expired-records", Interval: time.Hour, Run: a.Accounts.DeleteExpiredRecords},
 			{Name: "chat:fail-abandoned-replies", Interval: 10 * time.Second, Run: a.Chat.FailAbandonedReplies},
+			{Name: "chat:index-conversations", Interval: time.Minute, Run: a.Chat.IndexConversations},
 			{Name: "credit:release-expired-reservations", Interval: time.Minute, Run: a.Credits.ReleaseExpiredReservations},
 			{Name: "objectstore:delete-queued-objects", Interval: 10 * time.Second, Run: deleteQueuedObjects},
 		},

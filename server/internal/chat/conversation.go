@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,13 +18,15 @@ import (
 
 const conversationPageSize = 30
 
-// conversationColumns selects an api.Conversation, without its system prompt, from the row c.
-// While the last reply has no text, the preview is its prompt.
-const conversationColumns = `
-	c.id, c.title, c.model_id, c.is_pinned, c.created_at, c.updated_at,
+// previewExpression selects the start of the last reply in the conversation c or, while that has
+// no text, of its prompt.
+const previewExpression = `
 	coalesce((SELECT left(coalesce(nullif(leaf.text, ''), prompt.text), 160)
 		FROM messages leaf JOIN messages prompt ON prompt.id = leaf.parent_id
-		WHERE leaf.id = c.selected_leaf_id), '') AS preview`
+		WHERE leaf.id = c.selected_leaf_id), '')`
+
+// conversationColumns selects an api.Conversation, without its system prompt, from the row c.
+const conversationColumns = `c.id, c.title, c.model_id, c.is_pinned, c.created_at, c.updated_at,` + previewExpression + ` AS preview`
 
 // conversationKey is the sort key of the conversation list.
 type conversationKey struct {
@@ -39,16 +42,22 @@ func getConversationKey(conversation api.Conversation) conversationKey {
 }
 
 // ListConversations returns one page of the user's conversations, pinned first, then newest first.
-func (s *Service) ListConversations(ctx context.Context, userID uuid.UUID, pageCursor string) (api.ConversationPage, error) {
-	before, err := cursor.Decode(pageCursor, firstConversationKey)
+// With params.Query, it returns only those that contain that text.
+func (s *Service) ListConversations(ctx context.Context, userID uuid.UUID, params api.ListConversationsParams) (api.ConversationPage, error) {
+	before, err := cursor.Decode(params.Cursor, firstConversationKey)
 	if err != nil {
 		return api.ConversationPage{}, err
 	}
-	conversations, err := postgres.QueryAll(ctx, s.Pool, pgx.RowToStructByNameLax[api.Conversation], `
-		SELECT `+conversationColumns+` FROM conversations c
-		WHERE c.user_id = $1 AND (c.is_pinned, c.updated_at, c.id) < ($2, $3, $4)
-		ORDER BY c.is_pinned DESC, c.updated_at DESC, c.id DESC LIMIT $5`,
-		userID, before.IsPinned, before.UpdatedAt, before.ID, conversationPageSize+1)
+	var conversations []api.Conversation
+	if query := strings.TrimSpace(params.Query); query != "" {
+		conversations, err = s.searchConversations(ctx, userID, query, before)
+	} else {
+		conversations, err = postgres.QueryAll(ctx, s.Pool, pgx.RowToStructByNameLax[api.Conversation], `
+			SELECT `+conversationColumns+` FROM conversations c
+			WHERE c.user_id = $1 AND (c.is_pinned, c.updated_at, c.id) < ($2, $3, $4)
+			ORDER BY c.is_pinned DESC, c.updated_at DESC, c.id DESC LIMIT $5`,
+			userID, before.IsPinned, before.UpdatedAt, before.ID, conversationPageSize+1)
+	}
 	if err != nil {
 		return api.ConversationPage{}, fmt.Errorf("list conversations: %w", err)
 	}

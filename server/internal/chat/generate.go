@@ -42,6 +42,10 @@ func (s *Service) startGenerator(call modelCall) {
 		delete(s.activeReplies, reply.id)
 		s.mutex.Unlock()
 		close(reply.finished)
+
+		if call.isFirstTurn && message.Status == api.MessageStatusDone {
+			s.improveTitle(call, message.Text)
+		}
 	})
 }
 

@@ -31,6 +31,10 @@ type modelCall struct {
 	// imageKeys holds, for each turn of request, the images that loadImages adds to it.
 	imageKeys      [][]string
 	historyStartID *uuid.UUID
+
+	conversationID uuid.UUID
+	promptText     string
+	isFirstTurn    bool
 }
 
 func (c *modelCall) estimateInputTokens() int {
@@ -67,6 +71,7 @@ func (h history) buildCall(reply requestedReply) (modelCall, error) {
 	}
 
 	call := modelCall{replyID: reply.id, model: model, request: catalog.ChatRequest{SystemPrompt: systemPrompt, Temperature: h.temperature}}
+	call.conversationID, call.promptText, call.isFirstTurn = h.conversationID, messages[0].Text, messages[0].IsRoot
 	if oldest := messages[len(messages)-1]; !oldest.IsRoot {
 		call.historyStartID = &oldest.ID
 	}

@@ -39,7 +39,7 @@ func (s *Server) StopReply(w http.ResponseWriter, r *http.Request, id api.ID) {
 
 // ListConversations implements api.ServerInterface.
 func (s *Server) ListConversations(w http.ResponseWriter, r *http.Request, params api.ListConversationsParams) {
-	page, err := s.Chat.ListConversations(r.Context(), GetUserID(r), params.Cursor)
+	page, err := s.Chat.ListConversations(r.Context(), GetUserID(r), params)
 	WriteResult(w, r, page, err)
 }
 

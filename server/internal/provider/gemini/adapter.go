@@ -27,7 +27,7 @@ func NewAdapter(baseURL, apiKey string, httpClient *http.Client) (*Adapter, erro
 	client, err := genai.NewClient(context.Background(), &genai.ClientConfig{
 		Backend:     genai.BackendGeminiAPI,
 		APIKey:      apiKey,
-		HTTPClient:  httpClient,
+		HTTPClient:  &http.Client{Transport: tailTransport{base: httpClient.Transport}},
 		HTTPOptions: genai.HTTPOptions{BaseURL: baseURL, APIVersion: "v1beta"},
 	})
 	if err != nil {

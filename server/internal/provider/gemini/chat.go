@@ -17,7 +17,7 @@ func (a *Adapter) SupportsSearch() bool { return true }
 func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request catalog.ChatRequest, emit func(catalog.Delta)) (catalog.ChatResult, error) {
 	var result catalog.ChatResult
 	var finishReason genai.FinishReason
-	var finishMessage string
+	ctx, tail := recordStreamTail(ctx)
 	for response, err := range a.client.Models.GenerateContentStream(ctx, model.ProviderModel, buildContents(request), buildConfig(model, request)) {
 		if err != nil {
 			return result, convertError(err)
@@ -34,7 +34,7 @@ func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request c
 			emitParts(candidate.Content, emit)
 			result.Sources = append(result.Sources, listSources(candidate.GroundingMetadata)...)
 			if candidate.FinishReason != "" {
-				finishReason, finishMessage = candidate.FinishReason, candidate.FinishMessage
+				finishReason = candidate.FinishReason
 			}
 		}
 	}
@@ -47,7 +47,7 @@ func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request c
 		return result, nil
 	case genai.FinishReasonSafety, genai.FinishReasonProhibitedContent, genai.FinishReasonBlocklist,
 		genai.FinishReasonSPII, genai.FinishReasonRecitation:
-		return result, &catalog.RefusalError{Reason: finishMessage}
+		return result, &catalog.RefusalError{Reason: tail.getFinishMessage()}
 	case "":
 		return result, catalog.ErrNoFinishSignal
 	default:

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, pressButton } from './fixtures';
 
@@ -28,4 +28,47 @@ export async function waitForReplyCost(page: Page) {
 export async function chooseModel(page: Page, name: string) {
   await pressButton(page, /^Model: /);
   await page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+}
+
+export async function openThread(page: Page, conversationId: string) {
+  await page.goto(`/chat/${conversationId}`);
+  await expect(getNewestReply(page)).toBeVisible();
+}
+
+export async function longPress(locator: Locator) {
+  await locator.click({ delay: 700 });
+}
+
+/** Answers the photo sheet with a picture that the page draws. */
+export async function choosePhoto(page: Page, width = 1200, height = 800) {
+  const dataUrl = await page.evaluate(
+    (size) => {
+      const canvas = Object.assign(document.createElement('canvas'), size);
+      const context = canvas.getContext('2d')!;
+      context.scale(size.width / 12, size.height / 8);
+      const shapes = {
+        '#7dd3fc': 'M0 0h12v8H0z',
+        '#fef9c3': 'M9 1a1 1 0 1 0 .01 0z',
+        '#0f766e': 'M0 6l3-3.500 2.500 3L8 4l4 3v1H0z',
+      };
+      for (const [color, path] of Object.entries(shapes)) {
+        context.fillStyle = color;
+        context.fill(new Path2D(path));
+      }
+      return canvas.toDataURL('image/png');
+    },
+    { width, height },
+  );
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from your photos');
+  const buffer = Buffer.from(dataUrl.split(',')[1] ?? '', 'base64');
+  await (await fileChooser).setFiles({ name: 'hills.png', mimeType: 'image/png', buffer });
+  await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
+}
+
+export async function startComparison(page: Page, modelName: string, text: string) {
+  await pressButton(page, 'Compare two models');
+  await page.getByRole('radio', { name: new RegExp(`^${modelName}`) }).click();
+  await sendPrompt(page, text);
+  await expect(page.getByTestId('compared-reply').filter({ hasText: /credits? · [\d.]+ s/ })).toHaveCount(2);
 }

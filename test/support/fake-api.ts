@@ -9,7 +9,7 @@ export interface FakeRequest {
   /** The method and path, such as "GET /account". */
   route: string;
   query: URLSearchParams;
-   
+
   body: any;
 }
 

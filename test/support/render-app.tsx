@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/providers/AppProviders';
 import type { User } from '@/services/api/generated';
@@ -18,6 +18,10 @@ interface RenderOptions {
   isSignedIn?: boolean;
   services?: Partial<Services>;
 }
+
+// Loads every route now, so that transpiling them does not count against the first test's timeout.
+const routes = getMockContext('./src/app');
+for (const routeFile of routes.keys()) routes(routeFile);
 
 let currentRuntime: Runtime | undefined;
 

@@ -1,4 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,9 +26,15 @@ export function ChatListScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const startChat = useStartChat();
+  // Out of sight the list is only marked stale, and it refetches when it is shown again.
+  const isFocused = useIsFocused();
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);
-  const query = useInfiniteQuery({ ...createConversationsQuery(searchText), placeholderData: keepPreviousData });
+  const query = useInfiniteQuery({
+    ...createConversationsQuery(searchText),
+    placeholderData: keepPreviousData,
+    subscribed: isFocused,
+  });
   // The previous results bridge a search that is running, but not one that waits for the network.
   const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
   const conversations = data?.pages.flatMap((page) => page.items);

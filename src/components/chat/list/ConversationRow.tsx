@@ -14,7 +14,7 @@ import { createStyles } from '@/hooks/use-theme';
 import type { Conversation } from '@/services/api/generated';
 import { playHaptic } from '@/services/haptics';
 import { formatListTime } from '@/utils/dates';
-import { convertToPlainText } from '@/utils/markdown/plain-text';
+import { convertToPreview } from '@/utils/markdown/plain-text';
 
 const DELETE_ACTION_WIDTH = 88;
 
@@ -83,10 +83,7 @@ export function ConversationRow({ conversation, searchText, now, onOpenMenu }: C
           </View>
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={searchText ? 2 : 1}>
             {model && <Text style={styles.modelName}>{model.displayName} · </Text>}
-            <HighlightedText
-              text={convertToPlainText(conversation.preview).replace(/\s+/g, ' ')}
-              searchText={searchText}
-            />
+            <HighlightedText text={convertToPreview(conversation.preview)} searchText={searchText} />
           </AppText>
         </View>
       </Pressable>

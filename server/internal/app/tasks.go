@@ -22,6 +22,7 @@ func (a *App) NewWorker() *worker.Worker {
 			{Name: "account:delete-expired-records", Interval: time.Hour, Run: a.Accounts.DeleteExpiredRecords},
 			{Name: "account:delete-requested-accounts", Interval: time.Minute, Run: a.Accounts.DeleteRequestedAccounts},
 			{Name: "chat:fail-abandoned-replies", Interval: 10 * time.Second, Run: a.Chat.FailAbandonedReplies},
+			{Name: "chat:index-conversations", Interval: time.Minute, Run: a.Chat.IndexConversations},
 			{Name: "credit:release-expired-reservations", Interval: time.Minute, Run: a.Credits.ReleaseExpiredReservations},
 			{Name: "objectstore:delete-queued-objects", Interval: 10 * time.Second, Run: deleteQueuedObjects},
 		},

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { client } from '@/services/api/generated/client.gen';
 import type { Billing } from '@/services/billing';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const STORAGE_KEY = 'fakeStoreAccount';
 

@@ -13,6 +13,7 @@ test('recovery screen', async ({ page }) => {
 
   // The Store's balance card calls this method while it renders.
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native
     Date.prototype.setUTCHours = () => {
       throw new Error('injected failure');
     };

@@ -33,7 +33,9 @@ export function PackOffers({ offers, pendingOfferId, isDisabled, onBuy }: Offers
               ) : (
                 <Icon name="star-four-points" size={sizes.smallIcon} color="primary" />
               )}
-              <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>{t('common.number', { value: pack.credits })}</AppText>
+              <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+                {t('common.number', { value: pack.credits })}
+              </AppText>
               <AppText variant="caption" color="onSurfaceVariant">
                 {pack.price}
               </AppText>

@@ -40,7 +40,8 @@ export function PlanOffers({
   const [chosenId, setChosenId] = useState<string>();
   const plans = offers.filter((offer): offer is PlanOffer => offer.plan !== undefined);
   const isUpgrade = ({ plan }: PlanOffer) => PLAN_RANKS[plan] > PLAN_RANKS[currentPlan];
-  const selected = plans.find(({ id }) => id === chosenId) ?? plans.find(({ plan }) => plan === currentPlan) ?? plans[0];
+  const selected =
+    plans.find(({ id }) => id === chosenId) ?? plans.find(({ plan }) => plan === currentPlan) ?? plans[0];
   if (!selected) return null;
 
   function selectPlan(offer: PlanOffer) {

@@ -28,7 +28,12 @@ const outputDirectory = mkdtempSync(join(tmpdir(), 'medley-release-'));
 try {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync('expo', ['export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory], {
-    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.medley.example', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: 'https://api.medley.example',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   for (const platform of PLATFORMS) checkBundle(outputDirectory, platform);

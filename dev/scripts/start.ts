@@ -1,4 +1,4 @@
-// Starts the Go dev server and Expo, and stops both when either exits.
+// Starts the Go dev server and Expo, and stops both when either exits. Arguments go to `expo start`.
 import concurrently from 'concurrently';
 
 const HOST = process.env.HOST ?? '127.0.0.1';
@@ -19,10 +19,12 @@ const { result } = concurrently(
     { name: 'server', command: 'go -C server run ./dev', env: { HOST, PORT }, prefixColor: 'magenta' },
     {
       name: 'app',
-      command: `expo start dev --dev-client --port ${APP_PORT}`,
+      command: `expo start dev --dev-client --port ${APP_PORT} ${process.argv.slice(2).join(' ')}`,
       env: {
         EXPO_PUBLIC_API_URL: apiUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: HOST,
+        // Metro cannot serve a lazy chunk from src/, which is outside the dev project.
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
       },

@@ -79,11 +79,12 @@ test('photos and failures', async ({ page, guest: _guest }) => {
 
   await pressButton(page, 'Send');
   await expect(page.getByText('Iris declined to answer')).toBeVisible();
+  await pressButton(page, 'View photo');
+  await captureScreen(page, 'chat/photo-viewer');
+  await pressButton(page, 'Close');
   await disconnectApi(page);
   await pressButton(page, 'Retry');
   await captureScreen(page, 'chat/failed-offline');
-  await pressButton(page, 'View photo');
-  await captureScreen(page, 'chat/photo-viewer');
 });
 
 test('comparison and stop', async ({ page, guest: _guest }) => {

@@ -33,7 +33,10 @@ export function ConversationRow({ conversation, searchText, now, onOpenMenu }: C
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
   // The list recycles this row for other conversations.
-  useEffect(() => swipeableRef.current?.reset(), [conversation.id]);
+  useEffect(() => {
+    isSwipingRef.current = false;
+    swipeableRef.current?.reset();
+  }, [conversation.id]);
 
   async function confirmDeletion() {
     await deleteConversation(conversation);
@@ -50,6 +53,7 @@ export function ConversationRow({ conversation, searchText, now, onOpenMenu }: C
       ref={swipeableRef}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableWillOpen={() => void confirmDeletion()}
       renderRightActions={() => (
         <View style={styles.deleteAction}>
@@ -59,7 +63,6 @@ export function ConversationRow({ conversation, searchText, now, onOpenMenu }: C
     >
       <Pressable
         role="button"
-        onPressIn={() => (isSwipingRef.current = false)}
         onPress={() => !isSwipingRef.current && openConversation(conversation.id)}
         onLongPress={() => !isSwipingRef.current && openMenu()}
         accessibilityActions={[

@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { spacing, radius } from '@/constants/tokens';
+import { radius, sizes, spacing } from '@/constants/tokens';
 import { useModel } from '@/hooks/use-models';
 import { createStyles } from '@/hooks/use-theme';
 import type { Message } from '@/services/api/generated';
@@ -32,7 +32,10 @@ export const ReplyMessage = memo(function ReplyMessage({ message, isLast }: { me
   }
 
   return (
-    <View testID="reply" style={[styles.reply, !isFinished && styles.withoutActions]}>
+    <View
+      testID="reply"
+      style={[styles.reply, status === 'streaming' && styles.streaming, status === 'failed' && styles.failed]}
+    >
       <ReplyHeader model={model} caption={getCaption()} />
       <ReplyContent message={message} bubbleStyle={styles.bubble} onLongPress={isFinished ? openMenu : undefined} />
       {sources && <SourceCards sources={sources} />}
@@ -47,7 +50,9 @@ export const ReplyMessage = memo(function ReplyMessage({ message, isLast }: { me
 
 const useStyles = createStyles(({ colors }) => ({
   reply: { gap: spacing.sm },
-  withoutActions: { paddingBottom: spacing.md },
+  // The space of the action row, so that nothing moves when it appears.
+  streaming: { paddingBottom: sizes.touchTarget },
+  failed: { paddingBottom: spacing.md },
   bubble: {
     padding: spacing.md + spacing.xxs,
     borderRadius: radius.card,

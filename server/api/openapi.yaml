@@ -210,6 +210,112 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Documents, text tools and photos
+  /documents:
+    post:
+      operationId: importDocument
+      description: Extracts the text of a PDF, DOCX, XLSX, PPTX or TXT file of at most 20 MB, free of charge.
+      requestBody: { $ref: '#/components/requestBodies/File' }
+      responses:
+        '200': { description: The document., content: { application/json: { schema: { $ref: '#/components/schemas/Document' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /documents/{id}/recognize:
+    post:
+      operationId: recognizeDocument
+      description: Transcribes the first 20 of scannedPages. Without scanned pages it changes and costs nothing.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: The document with those pages., content: { application/json: { schema: { $ref: '#/components/schemas/Document' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /tools/estimate:
+    post:
+      operationId: estimateToolRun
+      description: Prices a run without starting it. It ignores id, and needs neither query nor targetLanguage.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ToolRequest' } } } }
+      responses:
+        '200': { description: The price., content: { application/json: { schema: { $ref: '#/components/schemas/ToolEstimate' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /tools/run:
+    post:
+      operationId: runTool
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ToolRequest' } } } }
+      responses:
+        '200':
+          description: |
+            Server-sent events: `start` (ToolStartEvent), any number of `progress` (ToolProgress),
+            then exactly one `done` (ToolDoneEvent) or `error` (ApiError).
+          content: { text/event-stream: { schema: { type: string } } }
+        default: { $ref: '#/components/responses/Error' }
+  /tools/runs/{id}:
+    get:
+      operationId: getToolRun
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: The run., content: { application/json: { schema: { $ref: '#/components/schemas/ToolRun' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteToolRun
+      description: Cancels a running run first.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The run is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /tools/runs/{id}/events:
+    get:
+      operationId: followToolRun
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: The events of runTool., content: { text/event-stream: { schema: { type: string } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /tools/runs/{id}/cancel:
+    post:
+      operationId: cancelToolRun
+      description: Keeps and charges the chunks that are complete.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: The ended run., content: { application/json: { schema: { $ref: '#/components/schemas/ToolRun' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /tools/runs/{id}/attachments:
+    post:
+      operationId: createToolAttachments
+      description: Stores the source and the result of a run as documents that a prompt can attach.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ToolAttachmentsRequest' } } } }
+      responses:
+        '200': { description: The two documents., content: { application/json: { schema: { $ref: '#/components/schemas/ToolAttachments' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /photos/estimate:
+    get:
+      operationId: estimatePhotoPrices
+      responses:
+        '200': { description: The prices of one photo., content: { application/json: { schema: { $ref: '#/components/schemas/PhotoPrices' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /scans:
+    post:
+      operationId: scanPhoto
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PhotoRequest' } } } }
+      responses:
+        '200': { description: The text in the photo., content: { application/json: { schema: { $ref: '#/components/schemas/Scan' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /analyze:
+    post:
+      operationId: analyzePhoto
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PhotoRequest' } } } }
+      responses:
+        '200': { description: The labelled list., content: { application/json: { schema: { $ref: '#/components/schemas/PhotoAnalysis' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /analyses/{id}:
+    get:
+      operationId: getPhotoAnalysis
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: The analysis., content: { application/json: { schema: { $ref: '#/components/schemas/PhotoAnalysis' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deletePhotoAnalysis
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The analysis is deleted. }
+        default: { $ref: '#/components/responses/Error' }
 
   # Media jobs and the library
 
@@ -529,6 +635,160 @@ components:
         durationSeconds: { type: number, format: double }
 
     # Documents, text tools and photos
+    DocumentFormat: { type: string, enum: [pdf, docx, xlsx, pptx, txt] }
+    Document:
+      type: object
+      required: [id, fileName, format, text, scannedPages]
+      properties:
+        id: { type: string, format: uuid }
+        fileName: { type: string }
+        format: { $ref: '#/components/schemas/DocumentFormat' }
+        text: { type: string }
+        pageCount: { type: integer, description: 'Pages of a PDF, slides of a PPTX or sheets of an XLSX.' }
+        scannedPages: { type: array, description: 'The pages without a text layer, counted from 1.', items: { type: integer } }
+        recognition: { $ref: '#/components/schemas/RecognitionOffer' }
+    RecognitionOffer:
+      type: object
+      description: What the next recognizeDocument does. Absent without scanned pages or a vision model.
+      x-go-type-skip-optional-pointer: false
+      required: [pageCount, credits]
+      properties:
+        pageCount: { type: integer }
+        credits: { type: integer }
+    ToolOperation: { type: string, enum: [rewrite, translate, grammar, summarize, find] }
+    ToolRequest:
+      type: object
+      description: Needs either inputText or documentId. Summarize and find accept 2,000,000 characters, the others 200,000.
+      required: [operation]
+      properties:
+        id: { type: string, format: uuid, description: Required by runTool. }
+        operation:
+          allOf: [{ $ref: '#/components/schemas/ToolOperation' }]
+          x-oapi-codegen-extra-tags: { validate: oneof=rewrite translate grammar summarize find }
+        inputText: { type: string }
+        sourceFileName: { type: string, description: The file that inputText was edited from., x-oapi-codegen-extra-tags: { validate: max=255 } }
+        documentId: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: excluded_with=InputText } }
+        modelId: { type: string, description: A model of kind chat. The default is the first free one. }
+        style: { type: string, x-oapi-codegen-extra-tags: { validate: max=40 } }
+        ageLevel: { type: integer, description: Absent means adult., x-go-type-skip-optional-pointer: false, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=6,max=18' } }
+        wordLimit: { type: integer, x-go-type-skip-optional-pointer: false, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=10,max=5000' } }
+        targetLanguage: { type: string, description: The name of a language. Required by translate., x-oapi-codegen-extra-tags: { validate: max=40 } }
+        query: { type: string, description: Required by find., x-oapi-codegen-extra-tags: { validate: max=500 } }
+    ToolEstimate:
+      type: object
+      required: [credits]
+      properties:
+        credits: { type: integer, description: 'What the run reserves, and the most that it can cost.' }
+    ToolRunStatus: { type: string, enum: [running, done, cancelled, failed] }
+    ToolProgress:
+      type: object
+      required: [completedCount, totalCount]
+      properties:
+        completedCount: { type: integer }
+        totalCount: { type: integer }
+    Quote:
+      type: object
+      description: A passage of the source, with the text around it.
+      required: [text, before, after]
+      properties:
+        text: { type: string }
+        before: { type: string }
+        after: { type: string }
+        page: { type: integer, description: 'The page, slide or sheet on which it starts, counted from 1.' }
+    ToolRun:
+      type: object
+      required: [id, operation, modelId, status, progress, outputText, quotes, creditsCharged, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        operation: { $ref: '#/components/schemas/ToolOperation' }
+        modelId: { type: string }
+        status: { $ref: '#/components/schemas/ToolRunStatus' }
+        progress: { $ref: '#/components/schemas/ToolProgress' }
+        inputText: { type: string, description: 'Only in a rewrite or grammar run that has ended, for comparison with outputText.' }
+        sourceFileName: { type: string }
+        sourceFormat: { $ref: '#/components/schemas/DocumentFormat' }
+        style: { type: string }
+        ageLevel: { type: integer }
+        wordLimit: { type: integer }
+        targetLanguage: { type: string }
+        query: { type: string }
+        outputText: { type: string, description: Empty when find located no quote. }
+        quotes: { type: array, items: { $ref: '#/components/schemas/Quote' } }
+        errorCode: { $ref: '#/components/schemas/ErrorCode' }
+        refusalReason: { type: string }
+        creditsCharged: { type: integer }
+        createdAt: { type: string, format: date-time }
+    ToolStartEvent:
+      type: object
+      required: [id, toolRun]
+      properties:
+        id: { type: string, format: uuid }
+        toolRun: { $ref: '#/components/schemas/ToolRun' }
+    ToolDoneEvent:
+      type: object
+      required: [toolRun, creditBalance]
+      properties:
+        toolRun: { $ref: '#/components/schemas/ToolRun' }
+        creditBalance: { type: integer }
+    ToolAttachmentsRequest:
+      type: object
+      required: [sourceName, resultName, resultText]
+      properties:
+        sourceName: { type: string, x-oapi-codegen-extra-tags: { validate: 'required,max=255' } }
+        resultName: { type: string, x-oapi-codegen-extra-tags: { validate: 'required,max=255' } }
+        resultText: { type: string, description: The result as the user reviewed it., x-oapi-codegen-extra-tags: { validate: 'required,max=2000000' } }
+    ToolAttachments:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ToolAttachment' }
+    ToolAttachment:
+      type: object
+      required: [id, fileName, characterCount]
+      properties:
+        id: { type: string, format: uuid }
+        fileName: { type: string }
+        characterCount: { type: integer }
+    PhotoPrices:
+      type: object
+      description: The most that one photo can cost.
+      required: [modelId, scanCredits, analysisCredits]
+      properties:
+        modelId: { type: string }
+        scanCredits: { type: integer }
+        analysisCredits: { type: integer }
+    PhotoRequest:
+      type: object
+      required: [id, uploadId]
+      properties:
+        language: { type: string, description: 'The BCP 47 language of an analysis. The default is en.', x-oapi-codegen-extra-tags: { validate: 'omitempty,bcp47_language_tag,max=35' } }
+        id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        uploadId: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+    Scan:
+      type: object
+      required: [text, creditsCharged]
+      properties:
+        text: { type: string }
+        creditsCharged: { type: integer }
+    PhotoLabel:
+      type: object
+      required: [category, description]
+      properties:
+        category: { type: string, enum: [person, place, animal, object], x-oapi-codegen-extra-tags: { validate: oneof=person place animal object } }
+        description: { type: string, x-oapi-codegen-extra-tags: { validate: 'required,max=500' } }
+    PhotoAnalysis:
+      type: object
+      required: [id, photo, modelId, summary, labels, creditsCharged, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        photo: { $ref: '#/components/schemas/Upload' }
+        modelId: { type: string }
+        summary: { type: string }
+        labels: { type: array, items: { $ref: '#/components/schemas/PhotoLabel' } }
+        creditsCharged: { type: integer }
+        createdAt: { type: string, format: date-time }
 
     # Media jobs and the library
 

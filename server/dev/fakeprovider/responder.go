@@ -32,7 +32,10 @@ func Respond(ctx context.Context, request ChatRequest) Script {
 }
 
 // composeScript chooses the kind of output that request asks for.
-func composeScript(_ context.Context, request ChatRequest) Script {
+func composeScript(ctx context.Context, request ChatRequest) Script {
+	if task := findTask(request); task != "" {
+		return composeTaskOutput(ctx, task, request)
+	}
 	return composeChatReply(request)
 }
 

@@ -1,0 +1,105 @@
+// Package texttool rewrites, translates, corrects, summarizes and searches text.
+//
+// A run is executed by a goroutine that outlives its request. Its progress, heartbeat and cancel
+// request pass through its row, so any process can follow or cancel it.
+package texttool
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"sync"
+	"unicode/utf8"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"medley/server/api"
+	"medley/server/internal/apperror"
+	"medley/server/internal/catalog"
+	"medley/server/internal/completion"
+	"medley/server/internal/credit"
+	"medley/server/internal/document"
+	"medley/server/internal/postgres"
+)
+
+// Dependencies are what a Service needs.
+type Dependencies struct {
+	Pool        *pgxpool.Pool
+	Catalog     *catalog.Catalog
+	Credits     *credit.Service
+	Completions *completion.Client
+}
+
+// Service runs text tools.
+type Service struct {
+	Dependencies
+
+	runs sync.WaitGroup
+}
+
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{Dependencies: dependencies}
+}
+
+// WaitForRuns returns once every run of this process is stored.
+func (s *Service) WaitForRuns() {
+	s.runs.Wait()
+}
+
+// GetRun returns the user's run with id.
+func (s *Service) GetRun(ctx context.Context, userID, id uuid.UUID) (api.ToolRun, error) {
+	run := api.ToolRun{ID: id}
+	err := s.Pool.QueryRow(ctx, `
+		SELECT operation, model_id, status, completed_count, total_count,
+		       CASE WHEN operation IN ('rewrite', 'grammar') AND status IN ('done', 'cancelled') THEN input_text ELSE '' END,
+		       source_file_name, source_format, style, coalesce(age_level, 0), coalesce(word_limit, 0), target_language,
+		       query, output_text, quotes, error_code, refusal_reason, credits_charged, created_at
+		FROM tool_runs WHERE id = $1 AND user_id = $2`, id, userID,
+	).Scan(&run.Operation, &run.ModelID, &run.Status, &run.Progress.CompletedCount, &run.Progress.TotalCount, &run.InputText,
+		&run.SourceFileName, &run.SourceFormat, &run.Style, &run.AgeLevel, &run.WordLimit, &run.TargetLanguage,
+		&run.Query, &run.OutputText, &run.Quotes, &run.ErrorCode, &run.RefusalReason, &run.CreditsCharged, &run.CreatedAt)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.ToolRun{}, apperror.NewNotFound("tool run", id)
+	}
+	if err != nil {
+		return api.ToolRun{}, fmt.Errorf("read tool run: %w", err)
+	}
+	return run, nil
+}
+
+// DeleteRun deletes the user's run with id. A running one is cancelled and charged first.
+func (s *Service) DeleteRun(ctx context.Context, userID, id uuid.UUID) error {
+	if _, err := s.CancelRun(ctx, userID, id); err != nil {
+		return err
+	}
+	if _, err := s.Pool.Exec(ctx, `DELETE FROM tool_runs WHERE id = $1 AND user_id = $2`, id, userID); err != nil {
+		return fmt.Errorf("delete tool run: %w", err)
+	}
+	return nil
+}
+
+// CreateAttachments stores the source and the result of a run as documents that a prompt can attach.
+func (s *Service) CreateAttachments(ctx context.Context, userID, id uuid.UUID, request api.ToolAttachmentsRequest) (api.ToolAttachments, error) {
+	inputText, err := postgres.QueryOne(ctx, s.Pool, pgx.RowTo[string], `SELECT input_text FROM tool_runs WHERE id = $1 AND user_id = $2`, id, userID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.ToolAttachments{}, apperror.NewNotFound("tool run", id)
+	}
+	if err != nil {
+		return api.ToolAttachments{}, fmt.Errorf("read input_text: %w", err)
+	}
+	var attachments api.ToolAttachments
+	for _, attached := range []document.Document{
+		{ID: uuid.New(), Format: api.DocumentFormatTxt, FileName: request.SourceName, Text: inputText},
+		{ID: uuid.New(), Format: api.DocumentFormatTxt, FileName: request.ResultName, Text: request.ResultText},
+	} {
+		if err := document.InsertDocument(ctx, s.Pool, userID, attached); err != nil {
+			return api.ToolAttachments{}, err
+		}
+		attachments.Items = append(attachments.Items,
+			api.ToolAttachment{ID: attached.ID, FileName: attached.FileName, CharacterCount: utf8.RuneCountInString(attached.Text)})
+	}
+	return attachments, nil
+}

@@ -14,12 +14,15 @@ import (
 	"medley/server/internal/completion"
 	"medley/server/internal/config"
 	"medley/server/internal/credit"
+	"medley/server/internal/document"
 	"medley/server/internal/httpapi"
 	"medley/server/internal/mail"
 	"medley/server/internal/objectstore"
+	"medley/server/internal/photo"
 	"medley/server/internal/provider"
 	"medley/server/internal/ratelimit"
 	"medley/server/internal/settings"
+	"medley/server/internal/texttool"
 	"medley/server/internal/upload"
 )
 
@@ -80,6 +83,12 @@ func New(dependencies Dependencies) (*App, error) {
 	})
 
 	server.Uploads = upload.NewService(pool, objects, urls)
+
+	server.Photos = photo.NewService(photo.Dependencies{
+		Pool: pool, Catalog: models, Credits: credits, Completions: completions, Objects: objects, URLs: urls,
+	})
+	server.Documents = document.NewService(pool, objects, server.Photos)
+	server.Tools = texttool.NewService(texttool.Dependencies{Pool: pool, Catalog: models, Credits: credits, Completions: completions})
 
 	return &App{Server: server, redis: redisClient}, nil
 }

@@ -47,5 +47,6 @@ func (a *App) Serve(ctx context.Context, listener net.Listener, handler http.Han
 		_ = server.Close() // Only streams that follow work in other processes can be left.
 	}
 	a.Chat.WaitForReplies()
+	a.Tools.WaitForRuns()
 	return nil
 }

@@ -19,6 +19,9 @@ func (a *App) NewWorker() *worker.Worker {
 			{Name: "account:delete-expired-records", Interval: time.Hour, Run: a.Accounts.DeleteExpiredRecords},
 			{Name: "chat:fail-abandoned-replies", Interval: 10 * time.Second, Run: a.Chat.FailAbandonedReplies},
 			{Name: "credit:release-expired-reservations", Interval: time.Minute, Run: a.Credits.ReleaseExpiredReservations},
+			{Name: "document:delete-expired-documents", Interval: time.Hour, Run: a.Documents.DeleteExpiredDocuments},
+			{Name: "photo:delete-expired-scans", Interval: time.Hour, Run: a.Photos.DeleteExpiredScans},
+			{Name: "texttool:fail-abandoned-runs", Interval: 10 * time.Second, Run: a.Tools.FailAbandonedRuns},
 			{Name: "objectstore:delete-queued-objects", Interval: 10 * time.Second, Run: deleteQueuedObjects},
 		},
 	}

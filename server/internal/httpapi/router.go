@@ -14,9 +14,12 @@ import (
 	"medley/server/internal/catalog"
 	"medley/server/internal/chat"
 	"medley/server/internal/credit"
+	"medley/server/internal/document"
 	"medley/server/internal/objectstore"
+	"medley/server/internal/photo"
 	"medley/server/internal/ratelimit"
 	"medley/server/internal/settings"
+	"medley/server/internal/texttool"
 	"medley/server/internal/upload"
 )
 
@@ -43,6 +46,10 @@ type Server struct {
 
 	Chat    *chat.Service
 	Uploads *upload.Service
+
+	Documents *document.Service
+	Tools     *texttool.Service
+	Photos    *photo.Service
 }
 
 // NewRouter returns the routes of server. Every route needs a session unless publicRoutes lists it.

@@ -79,6 +79,8 @@ func (f *fixture) populateAccount(owner *client) accountResources {
 	}
 	f.execSQL(`INSERT INTO merged_guests (guest_id, user_id) VALUES ($1, $2)`, rowID, userID)
 	f.execSQL(`INSERT INTO message_attachments (message_id, position, upload_id) VALUES ($1, 0, $2)`, request.MessageID, upload.ID)
+	f.execSQL(`INSERT INTO conversation_ngrams VALUES ($1, '{}') ON CONFLICT DO NOTHING`, request.ConversationID)
+	f.execSQL(`INSERT INTO scans (id, user_id, text, credits_charged) VALUES ($1, $2, 'Notes', 1)`, rowID, userID)
 	f.execSQL(`INSERT INTO documents (id, user_id, file_name, text) VALUES ($1, $2, 'notes.txt', 'Notes')`, rowID, userID)
 	f.execSQL(`
 		INSERT INTO tool_runs (id, user_id, operation, model_id, input_text, status)

@@ -14,6 +14,7 @@ func TestExportAccount_HasEveryRowOfThatUserOnly(t *testing.T) {
 	owner := f.createGuest()
 	f.populateAccount(owner)
 	expectedRowCounts := f.countUserRows()
+	delete(expectedRowCounts, "conversation_ngrams") // Derived from messages.
 	f.populateAccount(f.createGuest())
 
 	rowCounts := map[string]int{}

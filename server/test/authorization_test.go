@@ -13,7 +13,6 @@ import (
 	"github.com/stretchr/testify/require"
 	"go.yaml.in/yaml/v3"
 
-	"medley/server/api"
 	"medley/server/internal/httpapi"
 )
 
@@ -61,7 +60,10 @@ func TestEveryRoute_RefusesAnotherUsersID(t *testing.T) {
 	f := newFixture(t)
 	otherUser := f.createSubscriber()
 	// One body that is valid for every route with a path parameter. A route ignores the other fields.
-	body := object{"replyId": uuid.New(), "modelId": "swift", "reason": "other", "title": "Renamed"}
+	body := object{
+		"replyId": uuid.New(), "modelId": "swift", "reason": "other", "title": "Renamed",
+		"sourceName": "Source", "resultName": "Result", "resultText": "Notes",
+	}
 
 	for _, route := range f.listAuthenticatedRoutes() {
 		collection, _, hasParameter := strings.Cut(route.pattern, "/{")
@@ -82,20 +84,30 @@ func TestEveryRoute_RefusesAnotherUsersID(t *testing.T) {
 	}
 }
 
-func TestSendPrompt_RefusesAnotherUsersIDInTheBody(t *testing.T) {
+func TestRequestBody_RefusesAnotherUsersID(t *testing.T) {
 	f := newFixture(t)
 	ids := f.populateAccount(f.createGuest()).idsByCollection
 	otherUser := f.createSubscriber()
-	changes := map[string]func(*api.ChatRequest){
-		"conversation": func(request *api.ChatRequest) { request.ConversationID = ids["/conversations"] },
-		"parent":       func(request *api.ChatRequest) { request.ParentID.Set(ids["/messages"]) },
-		"upload":       func(request *api.ChatRequest) { request.AttachmentIds = []uuid.UUID{ids["/uploads"]} },
-		"document":     func(request *api.ChatRequest) { request.AttachmentIds = []uuid.UUID{ids["/documents"]} },
+	testCases := []struct {
+		path, field string
+		value       any
+	}{
+		{"/chat", "conversationId", ids["/conversations"]},
+		{"/chat", "parentId", ids["/messages"]},
+		{"/chat", "attachmentIds", []uuid.UUID{ids["/uploads"]}},
+		{"/chat", "attachmentIds", []uuid.UUID{ids["/documents"]}},
+		{"/tools/estimate", "documentId", ids["/documents"]},
+		{"/tools/run", "documentId", ids["/documents"]},
+		{"/scans", "uploadId", ids["/uploads"]},
+		{"/analyze", "uploadId", ids["/uploads"]},
 	}
-	for name, change := range changes {
-		request := createModelRequest("iris")
-		change(&request)
+	for _, testCase := range testCases {
+		body := object{
+			"id": uuid.New(), "conversationId": uuid.New(), "messageId": uuid.New(),
+			"modelId": "iris", "text": "hello", "operation": "summarize",
+		}
+		body[testCase.field] = testCase.value
 
-		assert.Equal(t, http.StatusNotFound, otherUser.send("POST", "/chat", request).status, name)
+		assert.Equal(t, http.StatusNotFound, otherUser.send("POST", testCase.path, body).status, testCase)
 	}
 }

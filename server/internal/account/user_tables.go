@@ -19,6 +19,7 @@ const (
 )
 
 // userTables drives the export and the guest merge. The API tests compare it with the schema.
+// The search index, conversation_ngrams, is left out because it is derived from messages.
 var userTables = []userTable{
 	{name: "users", ownerCondition: `id = $1`},
 	{name: "merged_guests", ownerCondition: ownedByUser},
@@ -29,12 +30,13 @@ var userTables = []userTable{
 	{name: "purchases", ownerCondition: ownedByUser, isMerged: true},
 	{name: "subscriptions", ownerCondition: ownedByUser, isMerged: true},
 	{name: "uploads", ownerCondition: ownedByUser, isMerged: true, fileColumns: []string{"object_key"}},
-	{name: "documents", ownerCondition: ownedByUser, isMerged: true},
+	{name: "documents", ownerCondition: ownedByUser, isMerged: true, fileColumns: []string{"object_key"}},
 	{name: "conversations", ownerCondition: ownedByUser, isMerged: true},
 	{name: "messages", ownerCondition: ownedByConversation},
 	{name: "message_attachments", ownerCondition: ownedByMessage},
 	{name: "reply_reports", ownerCondition: ownedByMessage},
 	{name: "tool_runs", ownerCondition: ownedByUser, isMerged: true},
+	{name: "scans", ownerCondition: ownedByUser, isMerged: true},
 	{name: "photo_analyses", ownerCondition: ownedByUser, isMerged: true},
 	{name: "media_jobs", ownerCondition: ownedByUser, isMerged: true, fileColumns: []string{"output_key", "thumbnail_key"}},
 }

@@ -212,6 +212,60 @@ paths:
   # Documents, text tools and photos
 
   # Media jobs and the library
+  /jobs:
+    get:
+      operationId: listJobs
+      responses:
+        '200': { description: 'Every unfinished job and the 10 that finished last, newest first.', content: { application/json: { schema: { $ref: '#/components/schemas/MediaJobList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createJob
+      description: Debits the price and queues the job. A user may have 10 unfinished jobs, of which 2 run at a time.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/JobRequest' } } } }
+      responses:
+        '200': { description: 'The job.', content: { application/json: { schema: { $ref: '#/components/schemas/MediaJob' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: 'The job.', content: { application/json: { schema: { $ref: '#/components/schemas/MediaJob' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteJob
+      description: Refunds a queued job first. A running job answers conflict.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The job and its files are deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /jobs/{id}/cancel:
+    post:
+      operationId: cancelJob
+      description: Cancels and refunds a queued job. A job that has started answers conflict.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: 'The cancelled job.', content: { application/json: { schema: { $ref: '#/components/schemas/MediaJob' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /jobs/{id}/events:
+    get:
+      operationId: followJob
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: Server-sent events. A `status` (MediaJob) comes at once and on each change, until the job ends.
+          content: { text/event-stream: { schema: { type: string } } }
+        default: { $ref: '#/components/responses/Error' }
+  /library:
+    get:
+      operationId: listLibraryItems
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/LibraryFilter' } }
+        - { name: query, in: query, description: 'Literal text of at most 200 characters, found in any letter case.', schema: { type: string } }
+      responses:
+        '200': { description: '30 generated media, tool results and photo analyses, newest first.', content: { application/json: { schema: { $ref: '#/components/schemas/LibraryPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # Voices
 
@@ -380,6 +434,8 @@ components:
         costPer1kTokens: { type: integer }
         reservedInputTokens: { type: integer }
         costPerJob: { type: integer }
+        costPeriodSeconds: { type: integer, description: 'When set, costPerJob is charged for each started period of this length.' }
+        maxSampleSeconds: { type: integer, description: How much of the start of a sample a music model uses. }
     ModelList:
       type: object
       required: [items]
@@ -531,6 +587,71 @@ components:
     # Documents, text tools and photos
 
     # Media jobs and the library
+    JobType: { type: string, enum: [image, image_edit, video, music, sfx] }
+    JobStatus: { type: string, enum: [queued, running, succeeded, failed, cancelled] }
+    ImageSize: { type: string, enum: [square, portrait, landscape] }
+    JobParams:
+      type: object
+      properties:
+        size: { $ref: '#/components/schemas/ImageSize' }
+        durationSeconds: { type: integer, description: '4 or 8 for video, 10 to 90 for music, 1 to 20 for sfx.' }
+    JobRequest:
+      type: object
+      required: [id, type, modelId, prompt, params]
+      properties:
+        id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        type: { $ref: '#/components/schemas/JobType' }
+        modelId: { type: string, x-oapi-codegen-extra-tags: { validate: required } }
+        prompt: { type: string, description: 'At most 4,000 characters. For image_edit, the edit instruction.', x-oapi-codegen-extra-tags: { validate: max=4000 } }
+        params: { $ref: '#/components/schemas/JobParams' }
+        uploadId: { type: string, format: uuid, x-go-type-skip-optional-pointer: false, description: 'The source image of image_edit, or the optional sample of music.' }
+    MediaJob:
+      type: object
+      required: [id, userId, type, modelId, modelName, prompt, params, status, creditsReserved, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/JobType' }
+        modelId: { type: string }
+        modelName: { type: string }
+        prompt: { type: string }
+        params: { $ref: '#/components/schemas/JobParams' }
+        uploadId: { type: string, format: uuid, x-go-type-skip-optional-pointer: false }
+        inputMediaUrl: { type: string }
+        status: { $ref: '#/components/schemas/JobStatus' }
+        outputUrl: { type: string }
+        thumbnailUrl: { type: string, description: Images only. }
+        errorCode: { $ref: '#/components/schemas/ErrorCode' }
+        errorMessage: { type: string, description: As the message of an ApiError with errorCode. }
+        creditsReserved: { type: integer }
+        createdAt: { type: string, format: date-time }
+        startedAt: { type: string, format: date-time, x-go-type-skip-optional-pointer: false }
+        finishedAt: { type: string, format: date-time, x-go-type-skip-optional-pointer: false }
+    MediaJobList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MediaJob' } }
+    LibraryFilter: { type: string, enum: [all, image, video, audio, text] }
+    LibraryItemType: { type: string, enum: [image, image_edit, video, music, sfx, rewrite, translate, grammar, summarize, find, analysis] }
+    LibraryItem:
+      type: object
+      required: [id, type, title, createdAt]
+      properties:
+        id: { type: string, format: uuid, description: 'The id of the job, tool run or photo analysis.' }
+        type: { $ref: '#/components/schemas/LibraryItemType' }
+        title: { type: string }
+        excerpt: { type: string, description: The start of a tool result. }
+        thumbnailUrl: { type: string, description: For images and photo analyses. }
+        videoUrl: { type: string }
+        durationSeconds: { type: integer }
+        createdAt: { type: string, format: date-time }
+    LibraryPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/LibraryItem' } }
+        nextCursor: { type: string }
 
     # Voices
 

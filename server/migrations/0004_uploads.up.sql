@@ -25,5 +25,6 @@ CREATE TABLE uploads (
     created_at       timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX uploads_by_user ON uploads (user_id);
+CREATE INDEX uploads_by_age ON uploads (created_at);
 CREATE TRIGGER delete_objects AFTER DELETE ON uploads
     FOR EACH ROW EXECUTE FUNCTION queue_object_deletion('object_key');

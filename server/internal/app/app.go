@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/hibiken/asynq"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/redis/go-redis/v9"
 
@@ -15,7 +16,9 @@ import (
 	"medley/server/internal/config"
 	"medley/server/internal/credit"
 	"medley/server/internal/httpapi"
+	"medley/server/internal/library"
 	"medley/server/internal/mail"
+	"medley/server/internal/media"
 	"medley/server/internal/objectstore"
 	"medley/server/internal/provider"
 	"medley/server/internal/ratelimit"
@@ -80,6 +83,11 @@ func New(dependencies Dependencies) (*App, error) {
 	})
 
 	server.Uploads = upload.NewService(pool, objects, urls)
+	server.Media = media.NewService(media.Dependencies{
+		Pool: pool, Catalog: models, Credits: credits, Objects: objects, URLs: urls,
+		Queue: asynq.NewClientFromRedisClient(redisClient), Now: now,
+	})
+	server.Library = library.NewService(pool, urls)
 
 	return &App{Server: server, redis: redisClient}, nil
 }

@@ -14,6 +14,8 @@ import (
 	"medley/server/internal/catalog"
 	"medley/server/internal/chat"
 	"medley/server/internal/credit"
+	"medley/server/internal/library"
+	"medley/server/internal/media"
 	"medley/server/internal/objectstore"
 	"medley/server/internal/ratelimit"
 	"medley/server/internal/settings"
@@ -43,6 +45,8 @@ type Server struct {
 
 	Chat    *chat.Service
 	Uploads *upload.Service
+	Media   *media.Service
+	Library *library.Service
 }
 
 // NewRouter returns the routes of server. Every route needs a session unless publicRoutes lists it.

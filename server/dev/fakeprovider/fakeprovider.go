@@ -70,12 +70,13 @@ type object = map[string]any
 // wordPattern matches a word with the spaces after it. It splits long words, such as Chinese text.
 var wordPattern = regexp.MustCompile(`\s*\S{1,12}\s*`)
 
-// NewHandler returns the provider. Its base URLs are /openai, /anthropic and /gemini.
+// NewHandler returns the provider. Its base URLs are /openai, /anthropic, /gemini and /elevenlabs.
 func NewHandler(respond Responder) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("POST /openai/chat/completions", createChatHandler(openAIChat{}, respond))
 	mux.Handle("POST /anthropic/v1/messages", createChatHandler(anthropicChat{}, respond))
-	mux.Handle("POST /gemini/v1beta/models/{call}", createChatHandler(geminiChat{}, respond))
+	mux.Handle("POST /gemini/v1beta/models/{call}", routeGeminiCall(createChatHandler(geminiChat{}, respond)))
+	handleMediaRoutes(mux)
 	return mux
 }
 

@@ -43,7 +43,9 @@ type Model struct {
 	SupportsReasoning   bool    `yaml:"supportsReasoning"`
 	UsesMaxTokensField  bool    `yaml:"usesMaxTokensField"`
 
-	CostPerJob int `yaml:"costPerJob" validate:"min=0,required_without=CostPer1kTokens"`
+	CostPerJob        int `yaml:"costPerJob" validate:"min=0,required_if=Kind image,required_if=Kind video,required_if=Kind music,required_if=Kind sfx"`
+	CostPeriodSeconds int `yaml:"costPeriodSeconds" validate:"min=0"`
+	JobTimeoutSeconds int `yaml:"jobTimeoutSeconds" validate:"min=0,max=1500"`
 
 	// Adapter implements the provider interface of Kind, such as ChatAdapter.
 	Adapter any `yaml:"-"`
@@ -142,6 +144,8 @@ func (c *Catalog) ListModels() []api.ModelInfo {
 			CostPer1KTokens:     model.CostPer1kTokens,
 			ReservedInputTokens: model.ReservedInputTokens,
 			CostPerJob:          model.CostPerJob,
+			CostPeriodSeconds:   model.CostPeriodSeconds,
+			MaxSampleSeconds:    model.getMaxSampleSeconds(),
 		}
 	}
 	return infos

@@ -11,6 +11,18 @@ func supportsKind(adapter any, kind api.ModelKind) bool {
 	case api.ModelKindSearch:
 		chatAdapter, ok := adapter.(ChatAdapter)
 		return ok && chatAdapter.SupportsSearch()
+	case api.ModelKindImage:
+		_, ok := adapter.(ImageAdapter)
+		return ok
+	case api.ModelKindVideo:
+		_, ok := adapter.(VideoAdapter)
+		return ok
+	case api.ModelKindMusic:
+		_, ok := adapter.(MusicAdapter)
+		return ok
+	case api.ModelKindSfx:
+		_, ok := adapter.(SoundEffectAdapter)
+		return ok
 	default:
 		return false
 	}

@@ -8,6 +8,7 @@ import (
 
 	"medley/server/internal/catalog"
 	"medley/server/internal/provider/anthropic"
+	"medley/server/internal/provider/elevenlabs"
 	"medley/server/internal/provider/gemini"
 	"medley/server/internal/provider/openai"
 )
@@ -34,6 +35,8 @@ func CreateAdapter(provider catalog.Provider) (any, error) {
 		return anthropic.NewAdapter(provider.BaseURL, apiKey, httpClient), nil
 	case "gemini":
 		return gemini.NewAdapter(provider.BaseURL, apiKey, httpClient)
+	case "elevenlabs":
+		return elevenlabs.NewAdapter(provider.BaseURL, apiKey, httpClient), nil
 	default:
 		return nil, fmt.Errorf("protocol %q has no adapter", provider.Protocol)
 	}

@@ -17,16 +17,23 @@ import (
 )
 
 const (
-	maxPixels   = 50_000_000
-	maxEdge     = 1568 // Providers downscale anything larger.
-	jpegQuality = 85
+	maxPixels     = 50_000_000
+	maxEdge       = 1568 // Providers downscale anything larger.
+	thumbnailEdge = 640
+	jpegQuality   = 85
 )
 
 // decodeSlots bounds the memory of decoded images, which take up to four bytes per pixel.
 var decodeSlots = semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))
 
-// normalizeImage re-encodes content as an upright JPEG, which drops all metadata.
-func normalizeImage(ctx context.Context, content []byte) (File, []byte, error) {
+// CreateThumbnail returns a small JPEG of the image in content.
+func CreateThumbnail(ctx context.Context, content []byte) ([]byte, error) {
+	_, thumbnail, err := normalizeImage(ctx, content, thumbnailEdge)
+	return thumbnail, err
+}
+
+// normalizeImage re-encodes content as an upright JPEG within edgeLimit pixels, which drops all metadata.
+func normalizeImage(ctx context.Context, content []byte, edgeLimit int) (File, []byte, error) {
 	header, _, err := image.DecodeConfig(bytes.NewReader(content))
 	if err != nil {
 		return File{}, nil, apperror.New(api.ErrorCodeUnsupportedFormat, "image is corrupt: %v", err)
@@ -44,7 +51,7 @@ func normalizeImage(ctx context.Context, content []byte) (File, []byte, error) {
 	if err != nil {
 		return File{}, nil, apperror.New(api.ErrorCodeUnsupportedFormat, "image is corrupt: %v", err)
 	}
-	scaled := imaging.Fit(decoded, maxEdge, maxEdge, imaging.CatmullRom)
+	scaled := imaging.Fit(decoded, edgeLimit, edgeLimit, imaging.CatmullRom)
 	width, height := scaled.Bounds().Dx(), scaled.Bounds().Dy()
 	// JPEG has no alpha channel; without a background, transparent pixels would turn black.
 	opaque := imaging.Overlay(imaging.New(width, height, color.White), scaled, image.Point{}, 1)

@@ -23,8 +23,12 @@ const MaxBytes = 10 << 20
 // Kind is the kind of content in an upload.
 type Kind string
 
-// KindImage is an upright JPEG without metadata.
-const KindImage Kind = "image"
+const (
+	// KindImage is an upright JPEG without metadata.
+	KindImage Kind = "image"
+	// KindAudio is an MP3, WAV or M4A sample, stored as it was sent.
+	KindAudio Kind = "audio"
+)
 
 // File is a stored upload.
 type File struct {
@@ -95,8 +99,16 @@ func GetFile(ctx context.Context, db postgres.Querier, userID, id uuid.UUID, kin
 func normalizeContent(ctx context.Context, content []byte) (File, []byte, error) {
 	switch contentType := mimetype.Detect(content).String(); contentType {
 	case "image/jpeg", "image/png", "image/webp", "image/gif":
-		return normalizeImage(ctx, content)
+		return normalizeImage(ctx, content, maxEdge)
+	case "audio/mpeg":
+		return validateSample(content, contentType, measureMP3)
+	case "audio/wav":
+		return validateSample(content, contentType, measureWAV)
+	// Android's recorder writes M4A files with the brand of a video.
+	case "audio/x-m4a", "audio/mp4", "video/mp4":
+		return validateSample(content, "audio/x-m4a", measureM4A)
 	default:
-		return File{}, nil, apperror.New(api.ErrorCodeUnsupportedFormat, "file has type %s, expected JPEG, PNG, WebP or GIF", contentType)
+		return File{}, nil, apperror.New(api.ErrorCodeUnsupportedFormat,
+			"file has type %s, expected JPEG, PNG, WebP, GIF, MP3, WAV or M4A", contentType)
 	}
 }

@@ -1,0 +1,50 @@
+package openai
+
+import (
+	"bytes"
+	"context"
+	"encoding/base64"
+	"errors"
+
+	sdk "github.com/openai/openai-go/v3"
+
+	"medley/server/api"
+	"medley/server/internal/catalog"
+)
+
+var imageSizes = map[api.ImageSize]string{
+	api.ImageSizeSquare:    "1024x1024",
+	api.ImageSizePortrait:  "1024x1536",
+	api.ImageSizeLandscape: "1536x1024",
+}
+
+// GenerateImage implements catalog.ImageAdapter.
+func (a *Adapter) GenerateImage(ctx context.Context, model catalog.Model, request catalog.MediaRequest) ([]byte, error) {
+	response, err := a.requestImage(ctx, model, request)
+	if err != nil {
+		return nil, convertError(err)
+	}
+	if len(response.Data) == 0 || response.Data[0].B64JSON == "" {
+		return nil, errors.New("response has no data[0].b64_json")
+	}
+	return base64.StdEncoding.DecodeString(response.Data[0].B64JSON)
+}
+
+func (a *Adapter) requestImage(ctx context.Context, model catalog.Model, request catalog.MediaRequest) (*sdk.ImagesResponse, error) {
+	images := sdk.NewImageService(a.client.Options...)
+	if source := request.Input; source != nil {
+		return images.Edit(ctx, sdk.ImageEditParams{
+			Model:        model.ProviderModel,
+			Prompt:       request.Prompt,
+			Image:        sdk.ImageEditParamsImageUnion{OfFile: sdk.File(bytes.NewReader(source.Content), source.FileName, source.ContentType)},
+			Size:         sdk.ImageEditParamsSize(imageSizes[request.Size]),
+			OutputFormat: sdk.ImageEditParamsOutputFormatJPEG,
+		})
+	}
+	return images.Generate(ctx, sdk.ImageGenerateParams{
+		Model:        model.ProviderModel,
+		Prompt:       request.Prompt,
+		Size:         sdk.ImageGenerateParamsSize(imageSizes[request.Size]),
+		OutputFormat: sdk.ImageGenerateParamsOutputFormatJPEG,
+	})
+}

@@ -18,7 +18,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+    ],
   },
   plugins: [
     'expo-router',
@@ -38,6 +41,23 @@ const config: ExpoConfig = {
       {
         photosPermission: 'Medley opens the photos that you choose to ask about or edit.',
         cameraPermission: 'Medley uses the camera for photos that you want to ask about or scan.',
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'Medley uses the microphone when you speak to it or record a music sample.',
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
+    // Both options default to false. Naming them would also remove other plugins' background audio mode.
+    'expo-video',
+    [
+      'expo-media-library',
+      {
+        savePhotosPermission: 'Medley saves the images and videos that you choose to your photos.',
+        granularPermissions: [],
       },
     ],
   ],

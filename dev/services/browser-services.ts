@@ -1,8 +1,11 @@
 import { createHttpTransport } from '@/services/http-transport';
 import { photoPicker } from '@/services/photo-picker';
+import { playback } from '@/services/playback';
 import type { Services } from '@/services/services';
 
+import { browserAudioSamples } from './browser-audio-samples';
 import { browserFiles } from './browser-files';
+import { browserMediaFiles } from './browser-media-files';
 import { browserSecureStorage } from './browser-secure-storage';
 import { browserSystem } from './browser-system';
 
@@ -12,6 +15,9 @@ export function createBrowserServices(): Services {
     transport: createHttpTransport(),
     secureStorage: browserSecureStorage,
     files: browserFiles,
+    mediaFiles: browserMediaFiles,
+    playback,
+    audioSamples: browserAudioSamples,
     photoPicker,
     system: browserSystem,
   };

@@ -1,3 +1,6 @@
+import { audioSamples } from './audio-samples';
+import { deviceMediaFiles } from './media-files';
+import { playback } from './playback';
 import { deviceFiles } from './files';
 import { createHttpTransport } from './http-transport';
 import { photoPicker } from './photo-picker';
@@ -11,6 +14,9 @@ export function createDeviceServices(): Services {
     transport: createHttpTransport(),
     secureStorage: deviceSecureStorage,
     files: deviceFiles,
+    mediaFiles: deviceMediaFiles,
+    playback,
+    audioSamples,
     photoPicker,
     system: deviceSystem,
   };

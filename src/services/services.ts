@@ -1,3 +1,6 @@
+import type { AudioSamples } from './audio-samples';
+import type { MediaFiles } from './media-files';
+import type { Playback } from './playback';
 import type { Files } from './files';
 import type { HttpTransport } from './http-transport';
 import type { PhotoPicker } from './photo-picker';
@@ -9,6 +12,9 @@ export interface Services {
   transport: HttpTransport;
   secureStorage: SecureStorage;
   files: Files;
+  mediaFiles: MediaFiles;
+  playback: Playback;
+  audioSamples: AudioSamples;
   photoPicker: PhotoPicker;
   system: System;
 }

@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 
 import { draftsSlice } from './chat/drafts';
 import { streamsSlice } from './chat/streams';
+import { creationSlice } from './create/slice';
 import { sessionSlice } from './session';
 
 export interface ThunkDependencies {
@@ -20,10 +21,11 @@ const rootReducer = combineReducers({
   session: sessionSlice.reducer,
   drafts: draftsSlice.reducer,
   streams: streamsSlice.reducer,
+  creation: creationSlice.reducer,
 });
 
 /** The slices that survive a restart. The session has its own, secure storage. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['drafts'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['drafts', 'creation'];
 
 export function createStore(dependencies: ThunkDependencies) {
   const persistConfig = { key: 'state', version: 1, storage: AsyncStorage, whitelist: PERSISTED_SLICES, timeout: 0 };

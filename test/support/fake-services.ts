@@ -2,6 +2,8 @@ import type { HttpTransport } from '@/services/http-transport';
 import type { SecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
 
+import { createFakeMediaServices } from './fake-media-services';
+
 function createSecureStorage(): SecureStorage {
   const values = new Map<string, string>();
   return {
@@ -20,6 +22,7 @@ export function createFakeServices(transport: HttpTransport): Services {
       shareTextFile: jest.fn(),
       deleteCachedFiles: jest.fn(),
     },
+    ...createFakeMediaServices(),
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' as const })) },
     system: { deviceName: 'Test phone', shareText: jest.fn(), openAppSettings: jest.fn() },
   };

@@ -8,10 +8,11 @@ import { TextField } from './TextField';
 interface SearchFieldProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, value, autoFocus, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <TextField
@@ -19,6 +20,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       icon="magnify"
       label={label}
       value={value}
+      autoFocus={autoFocus}
       onChangeText={onChangeText}
       maxLength={MAX_SEARCH_LENGTH}
       autoCorrect={false}

@@ -1,11 +1,17 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
+import { JobWatcher } from '@/components/create/JobWatcher';
 import { modelsQuery, settingsQuery } from '@/state/queries';
 
 /** Holds every screen that needs a session. It is mounted for as long as the user is signed in. */
 export function SignedInNavigator() {
   usePrefetchQuery(modelsQuery);
   usePrefetchQuery(settingsQuery);
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <JobWatcher />
+    </>
+  );
 }

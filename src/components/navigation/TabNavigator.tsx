@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { radius, sizes, spacing } from '@/constants/tokens';
+import { useAppSelector } from '@/hooks/use-store';
 import { createStyles } from '@/hooks/use-theme';
 import { playHaptic } from '@/services/haptics';
 
@@ -24,6 +25,7 @@ export function TabNavigator() {
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasUnseenResult = useAppSelector(({ creation }) => creation.hasUnseenResult);
 
   function selectTab(route: string) {
     playHaptic('select');
@@ -35,11 +37,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View role="tablist" style={styles.tabs}>
         {TABS.map((tab) => {
           const isSelected = state.routes[state.index]?.name === tab.route;
+          const isMarked = tab.name === 'library' && hasUnseenResult;
           return (
             <Touchable
               key={tab.route}
               role="tab"
               aria-selected={isSelected}
+              aria-label={isMarked ? t('library.unseenTab', { tab: t('common.tabs.library') }) : undefined}
               onPress={() => selectTab(tab.route)}
               style={styles.tab}
             >
@@ -48,6 +52,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   name={isSelected ? tab.selectedIcon : tab.icon}
                   color={isSelected ? 'primary' : 'onSurfaceVariant'}
                 />
+                {isMarked && <View style={styles.mark} />}
               </View>
               <AppText
                 variant="tag"
@@ -74,6 +79,14 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     overflow: 'hidden',
+  },
+  mark: {
+    position: 'absolute',
+    top: spacing.xxs,
+    right: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
   },
   selectedIndicator: { backgroundColor: colors.primaryContainer },
 }));

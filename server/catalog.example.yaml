@@ -6,6 +6,7 @@ providers:
   - { id: openai, protocol: openai, baseUrl: 'https://api.openai.com/v1', apiKeyEnv: OPENAI_API_KEY }
   - { id: anthropic, protocol: anthropic, baseUrl: 'https://api.anthropic.com', apiKeyEnv: ANTHROPIC_API_KEY }
   - { id: google, protocol: gemini, baseUrl: 'https://generativelanguage.googleapis.com', apiKeyEnv: GEMINI_API_KEY }
+  - { id: elevenlabs, protocol: elevenlabs, baseUrl: 'https://api.elevenlabs.io', apiKeyEnv: ELEVENLABS_API_KEY }
   - { id: local, protocol: openai, baseUrl: 'http://127.0.0.1:11434/v1' } # Ollama
 
 models:
@@ -82,3 +83,42 @@ models:
     contextTokens: 128000
     maxOutputTokens: 4000
     reservedInputTokens: 18000
+
+  # docs/media.md describes the fields of media models.
+  - id: flare
+    kind: image
+    displayName: GPT Image Flare
+    providerId: openai
+    providerModel: gpt-image-2.6-flare
+    tier: free
+    costPerJob: 8
+  - id: nano-banana
+    kind: image
+    displayName: Nano Banana 3
+    providerId: google
+    providerModel: gemini-nano-banana-3
+    tier: paid
+    costPerJob: 20
+  - id: omni
+    kind: video
+    displayName: Gemini Omni
+    providerId: google
+    providerModel: gemini-omni-1.2-flash
+    tier: paid
+    costPerJob: 80
+    costPeriodSeconds: 4
+  - id: eleven-music
+    kind: music
+    displayName: Eleven Music
+    providerId: elevenlabs
+    providerModel: music_v2_5
+    tier: free
+    costPerJob: 10
+    costPeriodSeconds: 10
+  - id: eleven-sound
+    kind: sfx
+    displayName: Eleven Sound Effects
+    providerId: elevenlabs
+    providerModel: eleven_text_to_sound_v2
+    tier: free
+    costPerJob: 5

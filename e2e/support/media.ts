@@ -4,9 +4,9 @@ import type { Page } from '@playwright/test';
 
 import type { JobRequest, MediaJob } from '@/services/api/generated';
 
-import { encodeWav, WAV_SAMPLE_RATE } from '../../dev/services/wav';
 import type { ApiUser } from './api';
 import { pressButton } from './fixtures';
+import { encodeWav, WAV_SAMPLE_RATE } from '../../dev/services/wav';
 
 const JOB_DEFAULTS = {
   image: { modelId: 'sketch', params: {} },

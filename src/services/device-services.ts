@@ -1,9 +1,9 @@
 import { audioSamples } from './audio-samples';
-import { deviceMediaFiles } from './media-files';
-import { playback } from './playback';
 import { deviceFiles } from './files';
 import { createHttpTransport } from './http-transport';
+import { deviceMediaFiles } from './media-files';
 import { photoPicker } from './photo-picker';
+import { playback } from './playback';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
 import { deviceSystem } from './system';

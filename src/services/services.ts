@@ -1,9 +1,9 @@
 import type { AudioSamples } from './audio-samples';
-import type { MediaFiles } from './media-files';
-import type { Playback } from './playback';
 import type { Files } from './files';
 import type { HttpTransport } from './http-transport';
+import type { MediaFiles } from './media-files';
 import type { PhotoPicker } from './photo-picker';
+import type { Playback } from './playback';
 import type { SecureStorage } from './secure-storage';
 import type { System } from './system';
 

@@ -23,6 +23,7 @@ func (a *Adapter) GenerateImage(ctx context.Context, model catalog.Model, reques
 	if source := request.Input; source != nil {
 		content.Parts = append(content.Parts, genai.NewPartFromBytes(source.Content, source.ContentType))
 	}
+	ctx, tail := recordStreamTail(ctx)
 	response, err := a.client.Models.GenerateContent(ctx, model.ProviderModel, []*genai.Content{content}, &genai.GenerateContentConfig{
 		ResponseModalities: []string{string(genai.ModalityImage)},
 		ImageConfig:        &genai.ImageConfig{AspectRatio: aspectRatios[request.Size], ImageSize: "1K"},
@@ -36,14 +37,14 @@ func (a *Adapter) GenerateImage(ctx context.Context, model catalog.Model, reques
 	if len(response.Candidates) == 0 {
 		return nil, errors.New("response has no candidates")
 	}
-	return readImage(response.Candidates[0])
+	return readImage(response.Candidates[0], tail)
 }
 
-func readImage(candidate *genai.Candidate) ([]byte, error) {
+func readImage(candidate *genai.Candidate, tail *streamTail) ([]byte, error) {
 	switch candidate.FinishReason {
 	case genai.FinishReasonSafety, genai.FinishReasonProhibitedContent, genai.FinishReasonBlocklist,
 		genai.FinishReasonImageSafety, genai.FinishReasonImageProhibitedContent, genai.FinishReasonImageRecitation:
-		return nil, &catalog.RefusalError{Reason: candidate.FinishMessage}
+		return nil, &catalog.RefusalError{Reason: tail.getFinishMessage()}
 	}
 	if candidate.Content != nil {
 		for _, part := range candidate.Content.Parts {

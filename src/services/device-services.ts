@@ -1,8 +1,11 @@
+import { audioSamples } from './audio-samples';
 import { unavailableBilling } from './billing';
 import { startCrashReporter } from './bugsnag';
 import { deviceFiles } from './files';
 import { createHttpTransport } from './http-transport';
+import { deviceMediaFiles } from './media-files';
 import { photoPicker } from './photo-picker';
+import { playback } from './playback';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
 import { deviceSystem } from './system';
@@ -15,6 +18,9 @@ export function createDeviceServices(): Services {
     transport: createHttpTransport(),
     secureStorage: deviceSecureStorage,
     files: deviceFiles,
+    mediaFiles: deviceMediaFiles,
+    playback,
+    audioSamples,
     photoPicker,
     system: deviceSystem,
   };

@@ -1,8 +1,11 @@
+import type { AudioSamples } from './audio-samples';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crash-reporter';
 import type { Files } from './files';
 import type { HttpTransport } from './http-transport';
+import type { MediaFiles } from './media-files';
 import type { PhotoPicker } from './photo-picker';
+import type { Playback } from './playback';
 import type { SecureStorage } from './secure-storage';
 import type { System } from './system';
 
@@ -13,6 +16,9 @@ export interface Services {
   transport: HttpTransport;
   secureStorage: SecureStorage;
   files: Files;
+  mediaFiles: MediaFiles;
+  playback: Playback;
+  audioSamples: AudioSamples;
   photoPicker: PhotoPicker;
   system: System;
 }

@@ -9,6 +9,7 @@ import type { Services } from '@/services/services';
 import { appearanceSlice } from './appearance';
 import { draftsSlice } from './chat/drafts';
 import { streamsSlice } from './chat/streams';
+import { creationSlice } from './create/slice';
 import { sessionSlice } from './session';
 
 export interface ThunkDependencies {
@@ -22,10 +23,11 @@ const rootReducer = combineReducers({
   session: sessionSlice.reducer,
   drafts: draftsSlice.reducer,
   streams: streamsSlice.reducer,
+  creation: creationSlice.reducer,
 });
 
 /** The slices that survive a restart. The session has its own, secure storage. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['appearance', 'drafts'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['appearance', 'drafts', 'creation'];
 
 export function createStore(dependencies: ThunkDependencies) {
   const persistConfig = { key: 'state', version: 1, storage: AsyncStorage, whitelist: PERSISTED_SLICES, timeout: 0 };

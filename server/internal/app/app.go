@@ -18,7 +18,9 @@ import (
 	"medley/server/internal/credit"
 	"medley/server/internal/document"
 	"medley/server/internal/httpapi"
+	"medley/server/internal/library"
 	"medley/server/internal/mail"
+	"medley/server/internal/media"
 	"medley/server/internal/objectstore"
 	"medley/server/internal/photo"
 	"medley/server/internal/provider"
@@ -91,6 +93,11 @@ func New(dependencies Dependencies) (*App, error) {
 	})
 
 	server.Uploads = upload.NewService(pool, objects, urls)
+	server.Media = media.NewService(media.Dependencies{
+		Pool: pool, Catalog: models, Credits: credits, Objects: objects, URLs: urls,
+		Queue: asynq.NewClientFromRedisClient(redisClient), Now: now,
+	})
+	server.Library = library.NewService(pool, urls)
 
 	server.Photos = photo.NewService(photo.Dependencies{
 		Pool: pool, Catalog: models, Credits: credits, Completions: completions, Objects: objects, URLs: urls,

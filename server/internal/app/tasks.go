@@ -7,6 +7,7 @@ import (
 	"github.com/hibiken/asynq"
 
 	"medley/server/internal/account"
+	"medley/server/internal/media"
 	"medley/server/internal/worker"
 )
 
@@ -17,6 +18,7 @@ func (a *App) NewWorker() *worker.Worker {
 		Redis: a.redis,
 		Handlers: map[string]asynq.HandlerFunc{
 			account.DeleteTaskType: a.Accounts.HandleDeleteTask,
+			media.RunJobTask:       a.Media.HandleRunJob,
 		},
 		PeriodicTasks: []worker.PeriodicTask{
 			{Name: "account:delete-expired-records", Interval: time.Hour, Run: a.Accounts.DeleteExpiredRecords},
@@ -27,7 +29,10 @@ func (a *App) NewWorker() *worker.Worker {
 			{Name: "document:delete-expired-documents", Interval: time.Hour, Run: a.Documents.DeleteExpiredDocuments},
 			{Name: "photo:delete-expired-scans", Interval: time.Hour, Run: a.Photos.DeleteExpiredScans},
 			{Name: "texttool:fail-abandoned-runs", Interval: 10 * time.Second, Run: a.Tools.FailAbandonedRuns},
+			{Name: "media:recover-jobs", Interval: 5 * time.Second, Run: a.Media.RecoverJobs},
+			{Name: "media:delete-ended-operations", Interval: time.Minute, Run: a.Media.DeleteEndedOperations},
 			{Name: "objectstore:delete-queued-objects", Interval: 10 * time.Second, Run: deleteQueuedObjects},
+			{Name: "upload:delete-unused-uploads", Interval: time.Hour, Run: a.Uploads.DeleteUnusedUploads},
 		},
 	}
 }

@@ -16,6 +16,8 @@ import (
 	"medley/server/internal/chat"
 	"medley/server/internal/credit"
 	"medley/server/internal/document"
+	"medley/server/internal/library"
+	"medley/server/internal/media"
 	"medley/server/internal/objectstore"
 	"medley/server/internal/photo"
 	"medley/server/internal/ratelimit"
@@ -52,6 +54,8 @@ type Server struct {
 	Documents *document.Service
 	Tools     *texttool.Service
 	Photos    *photo.Service
+	Media     *media.Service
+	Library   *library.Service
 }
 
 // NewRouter returns the routes of server. Every route needs a session unless publicRoutes lists it.

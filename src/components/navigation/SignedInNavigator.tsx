@@ -1,6 +1,7 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
+import { JobWatcher } from '@/components/create/JobWatcher';
 import { useReceiptDelivery } from '@/hooks/store/use-purchases';
 import { modelsQuery, settingsQuery } from '@/state/queries';
 
@@ -9,5 +10,10 @@ export function SignedInNavigator() {
   usePrefetchQuery(modelsQuery);
   usePrefetchQuery(settingsQuery);
   useReceiptDelivery();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <JobWatcher />
+    </>
+  );
 }

@@ -16,7 +16,9 @@ import (
 
 // tablesWithoutOwner hold no row that belongs to a user. Every other table must get a row from
 // populateAccount, which subjects it to the deletion, merge and export tests.
-var tablesWithoutOwner = []string{"schema_migrations", "signup_counts", "sign_in_requests", "deleted_objects", "redeemed_transactions"}
+var tablesWithoutOwner = []string{
+	"schema_migrations", "signup_counts", "sign_in_requests", "deleted_objects", "redeemed_transactions", "provider_operations",
+}
 
 // accountResources are what populateAccount created.
 type accountResources struct {

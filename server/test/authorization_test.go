@@ -100,11 +100,15 @@ func TestRequestBody_RefusesAnotherUsersID(t *testing.T) {
 		{"/tools/run", "documentId", ids["/documents"]},
 		{"/scans", "uploadId", ids["/uploads"]},
 		{"/analyze", "uploadId", ids["/uploads"]},
+		{"/jobs", "uploadId", ids["/uploads"]},
 	}
 	for _, testCase := range testCases {
 		body := object{
 			"id": uuid.New(), "conversationId": uuid.New(), "messageId": uuid.New(),
 			"modelId": "iris", "text": "hello", "operation": "summarize",
+		}
+		if testCase.path == "/jobs" {
+			body = object{"id": uuid.New(), "type": "image_edit", "modelId": "sketch", "prompt": "A square", "params": object{}}
 		}
 		body[testCase.field] = testCase.value
 

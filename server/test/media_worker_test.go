@@ -44,7 +44,7 @@ func (f *fixture) waitUntilJobStatus(user *client, id uuid.UUID, expectedStatus 
 }
 
 func TestWorker_RunsJobFromRedis(t *testing.T) {
-	f, _ := newMediaFixture(t, withVariable("REDIS_URL", os.Getenv("TEST_REDIS_URL")))
+	f, _ := newMediaFixture(t, withTestRedis(t))
 	f.runUntilCleanup(f.NewWorker().Run)
 	user := f.createGuest()
 

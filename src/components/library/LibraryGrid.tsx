@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Skeleton } from '@/components/common/Skeleton';
+import { AdCard } from '@/components/store/AdCard';
 import { radius, sizes, spacing } from '@/constants/tokens';
 import { useNow } from '@/hooks/use-now';
 import type { LibraryItem } from '@/services/api/generated';
@@ -43,6 +44,7 @@ export function LibraryGrid({ items, footer, onRefresh, onEndReached }: LibraryG
       renderItem={({ item }) => <LibraryTile item={item} now={now} />}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.type}
+      ListHeaderComponent={<AdCard style={styles.ad} />}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
@@ -74,6 +76,7 @@ export function GridSkeleton() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg - TILE_PADDING, paddingBottom: spacing.lg },
+  ad: { margin: TILE_PADDING },
   skeleton: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   skeletonTile: { gap: spacing.sm, padding: TILE_PADDING },
 });

@@ -54,7 +54,8 @@ function createMediaApi(jobs: MediaJob[] = [], user: Partial<User> = {}) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function selectOption(name: string | RegExp) {

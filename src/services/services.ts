@@ -1,4 +1,6 @@
 import type { AudioSamples } from './audio-samples';
+import type { Billing } from './billing';
+import type { CrashReporter } from './crash-reporter';
 import type { Files } from './files';
 import type { HttpTransport } from './http-transport';
 import type { MediaFiles } from './media-files';
@@ -9,6 +11,8 @@ import type { System } from './system';
 
 /** Everything that an entry point or a test passes to the app. */
 export interface Services {
+  billing: Billing;
+  crashReporter: CrashReporter;
   transport: HttpTransport;
   secureStorage: SecureStorage;
   files: Files;

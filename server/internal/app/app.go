@@ -10,19 +10,23 @@ import (
 	"github.com/redis/go-redis/v9"
 
 	"medley/server/internal/account"
+	"medley/server/internal/billing"
 	"medley/server/internal/catalog"
 	"medley/server/internal/chat"
 	"medley/server/internal/completion"
 	"medley/server/internal/config"
 	"medley/server/internal/credit"
+	"medley/server/internal/document"
 	"medley/server/internal/httpapi"
 	"medley/server/internal/library"
 	"medley/server/internal/mail"
 	"medley/server/internal/media"
 	"medley/server/internal/objectstore"
+	"medley/server/internal/photo"
 	"medley/server/internal/provider"
 	"medley/server/internal/ratelimit"
 	"medley/server/internal/settings"
+	"medley/server/internal/texttool"
 	"medley/server/internal/upload"
 )
 
@@ -52,6 +56,10 @@ func New(dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	receiptKey, err := billing.ParsePublicKey(configuration.Billing.ReceiptPublicKey)
+	if err != nil {
+		return nil, err
+	}
 	redisOptions, err := redis.ParseURL(configuration.RedisURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
@@ -73,8 +81,10 @@ func New(dependencies Dependencies) (*App, error) {
 	}
 
 	server.Settings = settings.NewService(pool, models)
+	server.Billing = billing.NewService(pool, credits, receiptKey, now)
 	server.Accounts = account.NewService(account.Dependencies{
 		Pool: pool, Credits: credits, Mail: mailSender, Now: now,
+		Objects: objects, URLs: urls, Tasks: asynq.NewClientFromRedisClient(redisClient),
 		Secret: configuration.Secret, PublicURL: configuration.PublicURL, Limits: configuration.AccountLimits,
 	})
 
@@ -88,6 +98,12 @@ func New(dependencies Dependencies) (*App, error) {
 		Queue: asynq.NewClientFromRedisClient(redisClient), Now: now,
 	})
 	server.Library = library.NewService(pool, urls)
+
+	server.Photos = photo.NewService(photo.Dependencies{
+		Pool: pool, Catalog: models, Credits: credits, Completions: completions, Objects: objects, URLs: urls,
+	})
+	server.Documents = document.NewService(pool, objects, server.Photos)
+	server.Tools = texttool.NewService(texttool.Dependencies{Pool: pool, Catalog: models, Credits: credits, Completions: completions})
 
 	return &App{Server: server, redis: redisClient}, nil
 }

@@ -11,14 +11,18 @@ import (
 	"medley/server/api"
 	"medley/server/internal/account"
 	"medley/server/internal/apperror"
+	"medley/server/internal/billing"
 	"medley/server/internal/catalog"
 	"medley/server/internal/chat"
 	"medley/server/internal/credit"
+	"medley/server/internal/document"
 	"medley/server/internal/library"
 	"medley/server/internal/media"
 	"medley/server/internal/objectstore"
+	"medley/server/internal/photo"
 	"medley/server/internal/ratelimit"
 	"medley/server/internal/settings"
+	"medley/server/internal/texttool"
 	"medley/server/internal/upload"
 )
 
@@ -42,11 +46,16 @@ type Server struct {
 	Accounts *account.Service
 	Settings *settings.Service
 	Credits  *credit.Service
+	Billing  *billing.Service
 
 	Chat    *chat.Service
 	Uploads *upload.Service
-	Media   *media.Service
-	Library *library.Service
+
+	Documents *document.Service
+	Tools     *texttool.Service
+	Photos    *photo.Service
+	Media     *media.Service
+	Library   *library.Service
 }
 
 // NewRouter returns the routes of server. Every route needs a session unless publicRoutes lists it.

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { findChromium } from '../../dev/scripts/chromium';
 import { API_URL } from '../support/environment';
 import { disconnectApi, expect, pressButton, test } from '../support/fixtures';
@@ -72,6 +74,9 @@ test('library', async ({ page, guest }) => {
   await completeJob(guest, 'sfx', 'Rain on a tent');
   await completeJob(guest, 'image', 'Desert sunrise', { params: { size: 'landscape' } });
   await completeJob(guest, 'video', 'Valley flyover');
+  const inputText =
+    'The lease runs twelve months. Rent is due on the first, and the deposit is held in a separate account.';
+  await (await guest.sendRequest('POST', '/tools/run', { id: randomUUID(), operation: 'summarize', inputText })).text();
   await completeJob(guest, 'music', 'Calm piano');
   await completeJob(guest, 'image', 'Mountains at dusk, flat poster style');
   await page.goto('/library');
@@ -86,7 +91,10 @@ test('library', async ({ page, guest }) => {
   await pressButton(page, 'Delete');
   await captureScreen(page, 'library/delete');
   await pressButton(page, 'Cancel');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit this image');
+  await expect(page.getByText('Photo to edit')).toBeVisible();
+  await captureScreen(page, 'create/edit-from-library');
+  await page.getByRole('tab', { name: 'Library' }).click();
 
   await pressButton(page, /^Calm piano/);
   await pressButton(page, 'Play');
@@ -96,9 +104,6 @@ test('library', async ({ page, guest }) => {
   await captureScreen(page, 'library/video');
   await pressButton(page, 'Back');
 
-  await selectOption(page, 'Text');
-  await captureScreen(page, 'library/empty');
-  await selectOption(page, 'All');
   await pressButton(page, 'Search');
   await page.getByRole('textbox').fill('desert');
   await captureScreen(page, 'library/search');
@@ -114,4 +119,20 @@ test('library', async ({ page, guest }) => {
   await page.reload();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'library/tablet-offline');
+});
+
+test('library without content', async ({ page, guest: _guest }) => {
+  await page.route(`${API_URL}/library?*`, () => undefined);
+  await page.goto('/library');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'library/loading');
+
+  await page.unroute(`${API_URL}/library?*`);
+  await selectOption(page, 'Images');
+  await expect(page.getByText('No images yet')).toBeVisible();
+  await captureScreen(page, 'library/empty');
+
+  await page.goto(`/media/${randomUUID()}`);
+  await expect(page.getByText('It may have been deleted on another device.')).toBeVisible();
+  await captureScreen(page, 'library/deleted');
 });

@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 const STATUS_INTERVAL_MS = 200;
@@ -34,10 +34,19 @@ function VideoPlayer({ uri, label, style }: VideoPlayerProps) {
   const player = useVideoPlayer(uri, (newPlayer) => {
     newPlayer.loop = true;
     newPlayer.muted = true;
-    newPlayer.play();
   });
+  useEffect(() => player.play(), [player]);
   // A SurfaceView on Android ignores the rounded corners of its parent.
-  return <VideoView player={player} aria-label={label} playsInline surfaceType="textureView" style={style} />;
+  return (
+    <VideoView
+      player={player}
+      aria-label={label}
+      playsInline
+      fullscreenOptions={{ enable: true }}
+      surfaceType="textureView"
+      style={style}
+    />
+  );
 }
 
 export const playback: Playback = {

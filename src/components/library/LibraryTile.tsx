@@ -11,6 +11,7 @@ import { openLibraryItem } from '@/hooks/library/navigation';
 import { createStyles } from '@/hooks/use-theme';
 import type { LibraryItem, LibraryItemType } from '@/services/api/generated';
 import { formatListTime } from '@/utils/dates';
+import { convertToPreview } from '@/utils/markdown/plain-text';
 import { formatDuration } from '@/utils/media';
 
 import { MediaThumbnail } from './MediaThumbnail';
@@ -37,10 +38,12 @@ export function LibraryTile({ item, now }: { item: LibraryItem; now: number }) {
   const detail = item.durationSeconds
     ? formatDuration(item.durationSeconds)
     : formatListTime(item.createdAt, now, i18n.language);
+  // A result without a file name or a question has the start of its Markdown as its title.
+  const title = item.excerpt?.startsWith(item.title) ? convertToPreview(item.title) : item.title;
   const caption = `${t(`library.types.${item.type}`)} · ${detail}`;
 
   return (
-    <Touchable aria-label={`${item.title}, ${caption}`} onPress={() => openLibraryItem(item)} style={styles.tile}>
+    <Touchable aria-label={`${title}, ${caption}`} onPress={() => openLibraryItem(item)} style={styles.tile}>
       {'kind' in cover ? (
         <MediaThumbnail
           id={item.id}
@@ -53,12 +56,12 @@ export function LibraryTile({ item, now }: { item: LibraryItem; now: number }) {
         <View style={[styles.cover, styles.textCover]}>
           <Icon name={cover.icon} color="primary" />
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={5} maxFontSizeMultiplier={1.1}>
-            {item.excerpt}
+            {convertToPreview(item.excerpt ?? '')}
           </AppText>
         </View>
       )}
       <AppText variant="bodyStrong" numberOfLines={1}>
-        {item.title}
+        {title}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
         {caption}

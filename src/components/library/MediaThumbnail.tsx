@@ -4,7 +4,7 @@ import { Icon } from '@/components/common/Icon';
 import { StoredImage } from '@/components/common/StoredImage';
 import { MEDIA_ICONS, type MediaKind } from '@/constants/media';
 import { radius, spacing } from '@/constants/tokens';
-import { useVideoPoster } from '@/hooks/library/use-cached-file';
+import { useCachedFile } from '@/hooks/library/use-cached-file';
 import { createStyles } from '@/hooks/use-theme';
 
 import { AudioArtwork } from './AudioArtwork';
@@ -21,7 +21,7 @@ interface MediaThumbnailProps {
 /** A decorative picture of an item. The kind's icon shows until the picture has loaded. */
 export function MediaThumbnail({ id, kind, thumbnailUrl, videoUrl, isSmall, style }: MediaThumbnailProps) {
   const styles = useStyles();
-  const pictureUrl = useVideoPoster(videoUrl) ?? thumbnailUrl;
+  const { data: pictureUri } = useCachedFile(videoUrl ?? thumbnailUrl, videoUrl ? 'poster' : 'original');
 
   if (kind === 'music' || kind === 'sfx') {
     return (
@@ -33,7 +33,7 @@ export function MediaThumbnail({ id, kind, thumbnailUrl, videoUrl, isSmall, styl
   return (
     <View aria-hidden style={[styles.frame, styles.centered, style]}>
       {kind === 'image' && <Icon name={MEDIA_ICONS.image.icon} color="outline" />}
-      {pictureUrl && <StoredImage url={pictureUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
+      {pictureUri && <StoredImage url={pictureUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
       {kind === 'video' && (
         <View style={[styles.playBadge, isSmall && styles.smallPlayBadge]}>
           <Icon name="play" color="onMedia" size={isSmall ? 16 : 26} />

@@ -82,7 +82,8 @@ function ZoomableImage({ job, uri }: { job: MediaJob; uri?: string }) {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const aspectRatio = IMAGE_ASPECT_RATIOS[job.params.size ?? 'square'];
   const maxWidth = useWindowDimensions().height * MAX_IMAGE_HEIGHT_RATIO * aspectRatio;
-  const previewUrl = uri ?? job.thumbnailUrl;
+  const { data: thumbnailUri } = useCachedFile(job.thumbnailUrl);
+  const previewUrl = uri ?? thumbnailUri;
 
   return (
     <>
@@ -91,9 +92,7 @@ function ZoomableImage({ job, uri }: { job: MediaJob; uri?: string }) {
         onPress={() => setIsViewerOpen(true)}
         style={[styles.frame, { aspectRatio, maxWidth }]}
       >
-        {job.thumbnailUrl && (
-          <StoredImage url={job.thumbnailUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-        )}
+        {thumbnailUri && <StoredImage url={thumbnailUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
         {uri && <StoredImage url={uri} accessibilityLabel={job.prompt} style={StyleSheet.absoluteFill} />}
         <View style={styles.zoomBadge}>
           <Icon name="arrow-expand" color="onMedia" size={sizes.smallIcon} />

@@ -1,33 +1,28 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import { getStoredFileName } from '@/utils/media';
 
 import { useServices } from '../use-services';
 
-/** These queries read the device's cache, so they run offline and are not persisted. */
-const LOCAL_QUERY_OPTIONS = {
-  networkMode: 'always',
-  refetchOnReconnect: true,
-  meta: { isTransient: true },
-  staleTime: Infinity,
-  gcTime: 0,
-} as const;
+/** Keeps the URI of a tile that scrolls out of view and back. */
+const URI_LIFETIME_MS = 60_000;
 
-/** Loads the local URI of a stored file. A new signature for the same file does not interrupt it. */
-export function useCachedFile(url: string | undefined) {
+/**
+ * Loads the local URI of a stored file, or of its poster if it is a video. It works offline for a cached
+ * file, and a new signature for the same file does not interrupt it.
+ */
+export function useCachedFile(url: string | undefined, variant: 'original' | 'poster' = 'original') {
   const { mediaFiles } = useServices();
-  return useQuery({
-    ...LOCAL_QUERY_OPTIONS,
-    queryKey: ['cached-file', url],
-    queryFn: url ? () => mediaFiles.cacheFile(url) : skipToken,
-    placeholderData: keepPreviousData,
+  const fileName = url && getStoredFileName(url);
+  const cacheFile = variant === 'poster' ? mediaFiles.cacheVideoPoster : mediaFiles.cacheFile;
+  return useQuery<string>({
+    queryKey: ['cached-file', fileName, variant, url],
+    queryFn: url ? () => cacheFile(url) : skipToken,
+    placeholderData: (uri, previousQuery) => (previousQuery?.queryKey[1] === fileName ? uri : undefined),
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    meta: { isTransient: true },
+    staleTime: Infinity,
+    gcTime: URI_LIFETIME_MS,
   });
-}
-
-/** Returns the local URI of a video's first frame, or undefined until there is one. */
-export function useVideoPoster(url: string | undefined): string | undefined {
-  const { mediaFiles } = useServices();
-  return useQuery({
-    ...LOCAL_QUERY_OPTIONS,
-    queryKey: ['video-poster', url],
-    queryFn: url ? () => mediaFiles.cacheVideoPoster(url) : skipToken,
-  }).data;
 }

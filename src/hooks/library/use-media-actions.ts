@@ -103,7 +103,9 @@ export function useMediaActions(job: MediaJob, url: string, onDeleted: () => voi
       onSuccess() {
         onDeleted();
         queryClient.removeQueries({ queryKey: createJobQuery(job.id).queryKey });
-        mediaFiles.deleteCachedFile(url).catch(showFailure);
+        for (const fileUrl of [url, job.thumbnailUrl]) {
+          if (fileUrl) mediaFiles.deleteCachedFile(fileUrl).catch(showFailure);
+        }
         showSnackbar({ message: t('library.media.deleted') });
       },
     });

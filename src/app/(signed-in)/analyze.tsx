@@ -1,0 +1,1 @@
+export { AnalyzeScreen as default } from '@/components/tools/photo/AnalyzeScreen';

@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#9333EA';
+const CAMERA_PERMISSION = 'Medley uses the camera for photos that you want to ask about or scan.';
 
 const config: ExpoConfig = {
   name: 'Medley',
@@ -37,9 +38,10 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Medley opens the photos that you choose to ask about or edit.',
-        cameraPermission: 'Medley uses the camera for photos that you want to ask about or scan.',
+        cameraPermission: CAMERA_PERMISSION,
       },
     ],
+    ['expo-camera', { cameraPermission: CAMERA_PERMISSION, barcodeScannerEnabled: false }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };

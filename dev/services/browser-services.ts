@@ -1,3 +1,5 @@
+import { camera } from '@/services/camera';
+import { documentPicker } from '@/services/document-picker';
 import { createHttpTransport } from '@/services/http-transport';
 import { photoPicker } from '@/services/photo-picker';
 import type { Services } from '@/services/services';
@@ -13,6 +15,8 @@ export function createBrowserServices(): Services {
     secureStorage: browserSecureStorage,
     files: browserFiles,
     photoPicker,
+    documentPicker,
+    camera,
     system: browserSystem,
   };
 }

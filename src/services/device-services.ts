@@ -1,3 +1,5 @@
+import { camera } from './camera';
+import { documentPicker } from './document-picker';
 import { deviceFiles } from './files';
 import { createHttpTransport } from './http-transport';
 import { photoPicker } from './photo-picker';
@@ -12,6 +14,8 @@ export function createDeviceServices(): Services {
     secureStorage: deviceSecureStorage,
     files: deviceFiles,
     photoPicker,
+    documentPicker,
+    camera,
     system: deviceSystem,
   };
 }

@@ -1,3 +1,5 @@
+import type { Camera } from './camera';
+import type { DocumentPicker } from './document-picker';
 import type { Files } from './files';
 import type { HttpTransport } from './http-transport';
 import type { PhotoPicker } from './photo-picker';
@@ -10,5 +12,7 @@ export interface Services {
   secureStorage: SecureStorage;
   files: Files;
   photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
+  camera: Camera;
   system: System;
 }

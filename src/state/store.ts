@@ -9,6 +9,7 @@ import type { Services } from '@/services/services';
 import { draftsSlice } from './chat/drafts';
 import { streamsSlice } from './chat/streams';
 import { sessionSlice } from './session';
+import { omitLongToolInput, toolsSlice } from './tools/slice';
 
 export interface ThunkDependencies {
   services: Services;
@@ -20,15 +21,23 @@ const rootReducer = combineReducers({
   session: sessionSlice.reducer,
   drafts: draftsSlice.reducer,
   streams: streamsSlice.reducer,
+  tools: toolsSlice.reducer,
 });
 
 /** The slices that survive a restart. The session has its own, secure storage. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['drafts'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['drafts', 'tools'];
 
 export function createStore(dependencies: ThunkDependencies) {
-  const persistConfig = { key: 'state', version: 1, storage: AsyncStorage, whitelist: PERSISTED_SLICES, timeout: 0 };
+  const persistConfig = {
+    key: 'state',
+    version: 1,
+    storage: AsyncStorage,
+    whitelist: PERSISTED_SLICES,
+    transforms: [omitLongToolInput],
+    timeout: 0,
+  };
   return configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer: persistReducer<RootState>(persistConfig, rootReducer),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: dependencies }, serializableCheck: false, immutableCheck: false }),
   });

@@ -21,6 +21,8 @@ export function createFakeServices(transport: HttpTransport): Services {
       deleteCachedFiles: jest.fn(),
     },
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' as const })) },
-    system: { deviceName: 'Test phone', shareText: jest.fn(), openAppSettings: jest.fn() },
+    documentPicker: { pickDocument: jest.fn(async () => undefined) },
+    camera: { requestPermission: jest.fn(async () => false), Viewfinder: () => null },
+    system: { deviceName: 'Test phone', shareText: jest.fn(async () => undefined), openAppSettings: jest.fn() },
   };
 }

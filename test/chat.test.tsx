@@ -188,7 +188,7 @@ it('sets the direction of each paragraph and keeps code left to right', async ()
 it('explains a denied camera', async () => {
   const { services } = await renderThread(createTurn({ text: 'Hi' }, { text: 'Hello!', modelId: 'iris' }));
   jest.mocked(services.photoPicker.pickPhotos).mockResolvedValue({ status: 'denied' });
-  await pressButton('Attach a photo');
+  await pressButton('Attach');
 
   await pressButton('Take a photo');
 
@@ -200,7 +200,7 @@ it('disables Send while a photo is uploading', async () => {
   const { services } = await renderThread(createTurn({ text: 'Hi' }, { text: 'Hello!', modelId: 'iris' }), api);
   jest.mocked(services.photoPicker.pickPhotos).mockResolvedValue({ status: 'picked', photos: [PHOTO] });
   typePrompt('What is this?');
-  await pressButton('Attach a photo');
+  await pressButton('Attach');
 
   await pressButton('Choose from your photos');
 

@@ -3,6 +3,7 @@ import {
   choosePhoto,
   getNewestReply,
   openNewChat,
+  openVisionGuard,
   sendPrompt,
   startComparison,
   waitForReplyCost,
@@ -43,15 +44,14 @@ test('a stopped reply keeps its text after a restart', async ({ page }) => {
 });
 
 test('acceptance check 3: vision guard', async ({ page }) => {
-  await pressButton(page, 'Attach a photo');
+  await openVisionGuard(page);
 
   await expect(page.getByText('Swift can’t see images')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Switch to Iris' })).toBeVisible();
 });
 
 test('a large photo reaches the vision model downscaled', async ({ page }) => {
-  await pressButton(page, 'Attach a photo');
-  await pressButton(page, 'Switch to Iris');
+  await openVisionGuard(page);
   await choosePhoto(page, 4032, 3024);
 
   await sendPrompt(page, 'What is this?');

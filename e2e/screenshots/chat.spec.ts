@@ -4,6 +4,7 @@ import {
   getNewestReply,
   longPress,
   openNewChat,
+  openVisionGuard,
   openThread,
   sendPrompt,
   startComparison,
@@ -70,9 +71,8 @@ test('thread', async ({ page, guest }) => {
 test('photos and failures', async ({ page, guest: _guest }) => {
   await openNewChat(page);
   await captureScreen(page, 'chat/new');
-  await pressButton(page, 'Attach a photo');
+  await openVisionGuard(page);
   await captureScreen(page, 'chat/vision-guard');
-  await pressButton(page, 'Switch to Iris');
   await choosePhoto(page);
   await getComposer(page).fill('Write a haiku about this [refuse]');
   await captureScreen(page, 'chat/photo-draft');

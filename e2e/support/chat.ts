@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { expect, pressButton } from './fixtures';
+import { chooseFiles, expect, pressButton } from './fixtures';
 
 export async function openNewChat(page: Page) {
   await page.goto('/');
@@ -39,8 +39,8 @@ export async function longPress(locator: Locator) {
   await locator.click({ delay: 700 });
 }
 
-/** Answers the photo sheet with a picture that the page draws. */
-export async function choosePhoto(page: Page, width = 1200, height = 800) {
+/** Returns a PNG file of a landscape that the page draws. */
+export async function drawPhoto(page: Page, width = 1200, height = 800) {
   const dataUrl = await page.evaluate(
     (size) => {
       const canvas = Object.assign(document.createElement('canvas'), size);
@@ -59,10 +59,18 @@ export async function choosePhoto(page: Page, width = 1200, height = 800) {
     },
     { width, height },
   );
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from your photos');
-  const buffer = Buffer.from(dataUrl.split(',')[1] ?? '', 'base64');
-  await (await fileChooser).setFiles({ name: 'hills.png', mimeType: 'image/png', buffer });
+  return { name: 'hills.png', mimeType: 'image/png', buffer: Buffer.from(dataUrl.split(',')[1] ?? '', 'base64') };
+}
+
+/** Asks for a photo on the default model, which has no vision. */
+export async function openVisionGuard(page: Page) {
+  await pressButton(page, 'Attach');
+  await pressButton(page, /^Choose from your photos/);
+}
+
+/** Accepts the vision guard's model, and attaches a drawn photo. */
+export async function choosePhoto(page: Page, width?: number, height?: number) {
+  await chooseFiles(page, 'Switch to Iris', [await drawPhoto(page, width, height)]);
   await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
 }
 

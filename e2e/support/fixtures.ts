@@ -53,6 +53,19 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+export interface SampleFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** Presses a button that opens a picker, and answers the picker with `files`. */
+export async function chooseFiles(page: Page, buttonName: string | RegExp, files: SampleFile[]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(files);
+}
+
 export async function expectBalance(page: Page, creditBalance: number) {
   const name = new RegExp(`^Balance: ${creditBalance.toLocaleString('en-US')} credit`);
   await expect(page.getByRole('button', { name })).toBeVisible();

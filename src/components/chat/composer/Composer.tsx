@@ -9,12 +9,14 @@ import { PlainInput } from '@/components/common/TextField';
 import { MAX_PROMPT_LENGTH } from '@/constants/limits';
 import { radius, spacing } from '@/constants/tokens';
 import { useComposer } from '@/hooks/chat/use-composer';
+import { useDocumentAttachment } from '@/hooks/chat/use-document-attachment';
 import { usePhotoAttachments } from '@/hooks/chat/use-photo-attachments';
 import { createStyles } from '@/hooks/use-theme';
 import type { Message, ModelInfo } from '@/services/api/generated';
 
+import { AttachButton } from './AttachButton';
 import { ComposerNotices } from './ComposerNotices';
-import { AttachPhotoButton, CompareButton, WebSearchButton } from './ComposerTools';
+import { CompareButton, WebSearchButton } from './ComposerTools';
 import { DraftAttachments } from './DraftAttachments';
 
 const COUNTER_THRESHOLD = MAX_PROMPT_LENGTH * 0.9;
@@ -33,7 +35,8 @@ export function Composer({ conversationId, model, messages }: ComposerProps) {
   const composer = useComposer(conversationId, model, messages);
   const { prompt, compareModel, characterCount, price } = composer;
   const photos = usePhotoAttachments(conversationId, prompt.attachments.length);
-  const canSend = composer.canSend && photos.uploadingPhotos.length === 0;
+  const documents = useDocumentAttachment(conversationId);
+  const canSend = composer.canSend && photos.uploadingPhotos.length === 0 && !documents.isImporting;
   const editedMessageId = prompt.editedMessage?.id;
 
   useEffect(() => {
@@ -73,12 +76,7 @@ export function Composer({ conversationId, model, messages }: ComposerProps) {
         <View style={styles.toolbar}>
           {model && (
             <>
-              <AttachPhotoButton
-                conversationId={conversationId}
-                model={model}
-                remainingCount={photos.remainingCount}
-                onSelect={photos.attachPhotos}
-              />
+              <AttachButton conversationId={conversationId} model={model} photos={photos} documents={documents} />
               <WebSearchButton conversationId={conversationId} model={model} />
               <CompareButton conversationId={conversationId} model={model} compareModel={compareModel} />
             </>

@@ -4,17 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common/IconButton';
 import { ModelSheet } from '@/components/common/ModelSheet';
-import { PhotoSourceSheet } from '@/components/common/PhotoSourceSheet';
-import { MAX_ATTACHMENT_COUNT } from '@/constants/limits';
-import { useRequireVision } from '@/hooks/chat/use-model-guards';
 import { useAccount } from '@/hooks/use-account';
-import { useFeedback } from '@/hooks/use-feedback';
 import { isModelLocked, useModels } from '@/hooks/use-models';
-import { useIsOnline } from '@/hooks/use-online';
 import { useCheckAccess } from '@/hooks/use-paywall';
 import { useAppDispatch } from '@/hooks/use-store';
 import type { ModelInfo } from '@/services/api/generated';
-import type { PhotoSource } from '@/services/photo-picker';
 import { draftActions } from '@/state/chat/drafts';
 import { settingsQuery } from '@/state/queries';
 
@@ -24,42 +18,6 @@ interface ToolProps {
 }
 
 const ACTIVE_COLORS = { color: 'onPrimaryContainer', background: 'primaryContainer' } as const;
-
-interface AttachPhotoButtonProps extends ToolProps {
-  remainingCount: number;
-  onSelect: (source: PhotoSource) => void;
-}
-
-/** Dimmed on a model without vision, where it offers to switch. */
-export function AttachPhotoButton({ conversationId, model, remainingCount, onSelect }: AttachPhotoButtonProps) {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const requireVision = useRequireVision();
-  const { showSnackbar } = useFeedback();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  async function openSheet() {
-    if (remainingCount <= 0)
-      return showSnackbar({ message: t('chat.composer.attachmentLimit', { limit: MAX_ATTACHMENT_COUNT }) });
-    const visionModel = await requireVision(model);
-    if (!visionModel) return;
-    dispatch(draftActions.modelsChanged({ conversationId, changes: { modelId: visionModel.id } }));
-    setIsSheetOpen(true);
-  }
-
-  return (
-    <>
-      <IconButton
-        icon="image-plus-outline"
-        label={t('chat.composer.attachPhoto')}
-        color={model.supportsVision ? 'onSurface' : 'outline'}
-        isDisabled={!useIsOnline()}
-        onPress={() => void openSheet()}
-      />
-      {isSheetOpen && <PhotoSourceSheet onSelect={onSelect} onClose={() => setIsSheetOpen(false)} />}
-    </>
-  );
-}
 
 /** Switches between a search model and the user's chat model. */
 export function WebSearchButton({ conversationId, model }: ToolProps) {

@@ -74,7 +74,7 @@ func buildQuote(source document.Document, located span) api.Quote {
 	before, after := source.Text[:located.start], source.Text[located.end:]
 	if len(before) > contextBytes {
 		before = strings.ToValidUTF8(before[len(before)-contextBytes:], "")
-		before = "…" + before[strings.IndexAny(before, " \n")+1:]
+		before = "…" + strings.TrimLeft(before[strings.IndexAny(before, " \n")+1:], " \n")
 	}
 	if len(after) > contextBytes {
 		after = strings.ToValidUTF8(after[:contextBytes], "")

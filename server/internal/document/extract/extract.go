@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"runtime"
 	"strings"
+	"sync/atomic"
 	"time"
 	"unicode"
 	"unicode/utf8"
@@ -139,10 +140,10 @@ func CleanText(text string) string {
 }
 
 // characterBudget stops a parser as soon as the text of its file exceeds MaxCharacters.
-type characterBudget struct{ usedCount int }
+type characterBudget struct{ usedCount atomic.Int64 }
 
 func (b *characterBudget) addText(text string) error {
-	if b.usedCount += utf8.RuneCountInString(text); b.usedCount > MaxCharacters {
+	if b.usedCount.Add(int64(utf8.RuneCountInString(text))) > MaxCharacters {
 		return ErrTooLong
 	}
 	return nil

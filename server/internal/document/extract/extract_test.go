@@ -4,6 +4,7 @@ import (
 	"archive/zip"
 	"bytes"
 	"context"
+	"fmt"
 	"strings"
 	"testing"
 	"time"
@@ -121,6 +122,21 @@ func TestReadContent_ListsScannedButNotBlankPages(t *testing.T) {
 	assert.Equal(t, []int{2}, content.ScannedPages)
 }
 
+func TestReadContent_KeepsPageOrderAcrossInstances(t *testing.T) {
+	pages := make([]string, 3*minPagesPerInstance)
+	for index := range pages {
+		pages[index] = fmt.Sprintf("Page %d", index+1)
+	}
+
+	assert.Equal(t, pages, readPages(t, samplefile.CreatePDF(t, pages...)))
+}
+
+func TestReadContent_JoinsWrappedLinesOfPDF(t *testing.T) {
+	text := "Terms\n" + strings.Repeat("the rent is due ", 20) + "monthly.\na) by transfer"
+
+	assert.Equal(t, []string{text}, readPages(t, samplefile.CreatePDF(t, text)))
+}
+
 func TestReadContent_NamesCauseOfRefusal(t *testing.T) {
 	docx := samplefile.CreateDOCX(t, formatParagraph("Text"), "")
 	for name, test := range map[string]struct {
@@ -153,7 +169,7 @@ func TestWithPDF_StopsWhenContextEnds(t *testing.T) {
 	err := withPDF(ctx, samplefile.CreatePDF(t, "First"), func(pdf pdfFile) error {
 		cancel()
 		for {
-			if _, err := pdf.readPageText(0); err != nil {
+			if _, err := pdf.readPageText(pdf.getPage(0)); err != nil {
 				return err
 			}
 		}

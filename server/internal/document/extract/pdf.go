@@ -4,18 +4,23 @@ import (
 	"bytes"
 	"context"
 	"image/jpeg"
+	"runtime"
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"github.com/klippa-app/go-pdfium/enums"
 	"github.com/klippa-app/go-pdfium/requests"
+	"golang.org/x/sync/errgroup"
 
 	"medley/server/api"
 	"medley/server/internal/apperror"
 )
 
 const (
-	maxPageCount = 5000
+	maxPageCount        = 5000
+	minPagesPerInstance = 8
+	minWrappedLineBytes = 30
 	// maxStampCharacters is the most text that a scanner's stamp or a page number adds to a scan.
 	maxStampCharacters = 100
 	// minScanAreaRatio is the share of a page with little text that images cover in a scan.
@@ -26,42 +31,95 @@ const (
 	renderQuality   = 85
 )
 
+// pdfPage is what one page contains.
+type pdfPage struct {
+	text      string
+	isScanned bool
+}
+
+// readPDF divides the pages between several instances, because one instance uses one core.
 func readPDF(ctx context.Context, file []byte) (Content, error) {
+	pageCount, err := countPages(ctx, file)
+	if err != nil {
+		return Content{}, err
+	}
+	pages := make([]pdfPage, pageCount)
+	var budget characterBudget
+	instanceCount := min(pageCount/minPagesPerInstance+1, runtime.GOMAXPROCS(0))
+	group, groupCtx := errgroup.WithContext(ctx)
+	for firstIndex := range instanceCount {
+		group.Go(func() error {
+			return withPDF(groupCtx, file, func(pdf pdfFile) (err error) {
+				for index := firstIndex; index < pageCount && err == nil; index += instanceCount {
+					pages[index], err = pdf.readPage(pdf.getPage(index), &budget)
+				}
+				return err
+			})
+		})
+	}
+	if err := group.Wait(); err != nil {
+		return Content{}, err
+	}
+
 	content := Content{Format: api.DocumentFormatPdf}
-	err := withPDF(ctx, file, func(pdf pdfFile) error {
+	for index, page := range pages {
+		content.Pages = append(content.Pages, page.text)
+		if page.isScanned {
+			content.ScannedPages = append(content.ScannedPages, index+1)
+		}
+	}
+	return content, nil
+}
+
+func countPages(ctx context.Context, file []byte) (pageCount int, err error) {
+	err = withPDF(ctx, file, func(pdf pdfFile) error {
 		count, err := pdf.instance.FPDF_GetPageCount(&requests.FPDF_GetPageCount{Document: pdf.document})
 		if err != nil {
 			return err
 		}
-		if count.PageCount > maxPageCount {
-			return apperror.New(api.ErrorCodePayloadTooLarge, "PDF must have at most %d pages, got %d", maxPageCount, count.PageCount)
-		}
-		var budget characterBudget
-		for index := range count.PageCount {
-			text, err := pdf.readPageText(index)
-			if err != nil {
-				return err
-			}
-			if err := budget.addText(text); err != nil {
-				return err
-			}
-			isScanned, err := pdf.isScannedPage(index, utf8.RuneCountInString(text))
-			if err != nil {
-				return err
-			}
-			content.Pages = append(content.Pages, text)
-			if isScanned {
-				content.ScannedPages = append(content.ScannedPages, index+1)
-			}
+		if pageCount = count.PageCount; pageCount > maxPageCount {
+			return apperror.New(api.ErrorCodePayloadTooLarge, "PDF must have at most %d pages, got %d", maxPageCount, pageCount)
 		}
 		return nil
 	})
-	return content, err
+	return pageCount, err
+}
+
+func (f pdfFile) readPage(page requests.Page, budget *characterBudget) (pdfPage, error) {
+	text, err := f.readPageText(page)
+	if err != nil {
+		return pdfPage{}, err
+	}
+	if err := budget.addText(text); err != nil {
+		return pdfPage{}, err
+	}
+	isScanned, err := f.isScannedPage(page, utf8.RuneCountInString(text))
+	return pdfPage{text: joinWrappedLines(text), isScanned: isScanned}, err
+}
+
+// joinWrappedLines replaces the line breaks that the page's width put inside a sentence: those
+// between a long line without final punctuation and a lower-case letter.
+func joinWrappedLines(text string) string {
+	var joined strings.Builder
+	isWrapped := false
+	for index, line := range strings.Split(text, "\n") {
+		line = strings.TrimRight(line, " ")
+		first, _ := utf8.DecodeRuneInString(line)
+		if isWrapped && unicode.IsLower(first) {
+			joined.WriteByte(' ')
+		} else if index > 0 {
+			joined.WriteByte('\n')
+		}
+		joined.WriteString(line)
+		last, _ := utf8.DecodeLastRuneInString(line)
+		isWrapped = len(line) >= minWrappedLineBytes && !strings.ContainsRune(".!?:;", last)
+	}
+	return joined.String()
 }
 
 // readPageText copies a page's text in one call. GetPageText would make one call per character.
-func (f pdfFile) readPageText(index int) (string, error) {
-	loaded, err := f.instance.FPDFText_LoadPage(&requests.FPDFText_LoadPage{Page: f.getPage(index)})
+func (f pdfFile) readPageText(page requests.Page) (string, error) {
+	loaded, err := f.instance.FPDFText_LoadPage(&requests.FPDFText_LoadPage{Page: page})
 	if err != nil {
 		return "", err
 	}
@@ -78,11 +136,11 @@ func (f pdfFile) readPageText(index int) (string, error) {
 }
 
 // isScannedPage reports whether a page shows content that its text layer lacks. A blank page does not.
-func (f pdfFile) isScannedPage(index, characterCount int) (bool, error) {
+func (f pdfFile) isScannedPage(page requests.Page, characterCount int) (bool, error) {
 	if characterCount > maxStampCharacters {
 		return false, nil
 	}
-	objects, err := f.instance.FPDFPage_CountObjects(&requests.FPDFPage_CountObjects{Page: f.getPage(index)})
+	objects, err := f.instance.FPDFPage_CountObjects(&requests.FPDFPage_CountObjects{Page: page})
 	if err != nil {
 		return false, err
 	}
@@ -91,13 +149,13 @@ func (f pdfFile) isScannedPage(index, characterCount int) (bool, error) {
 	}
 	imageArea := 0.0
 	for objectIndex := range objects.Count {
-		area, err := f.measureImageArea(index, objectIndex)
+		area, err := f.measureImageArea(page, objectIndex)
 		if err != nil {
 			return false, err
 		}
 		imageArea += area
 	}
-	size, err := f.instance.GetPageSize(&requests.GetPageSize{Page: f.getPage(index)})
+	size, err := f.instance.GetPageSize(&requests.GetPageSize{Page: page})
 	if err != nil {
 		return false, err
 	}
@@ -105,8 +163,8 @@ func (f pdfFile) isScannedPage(index, characterCount int) (bool, error) {
 }
 
 // measureImageArea returns the area of an image, or of a form that can contain one, and otherwise 0.
-func (f pdfFile) measureImageArea(pageIndex, objectIndex int) (float64, error) {
-	object, err := f.instance.FPDFPage_GetObject(&requests.FPDFPage_GetObject{Page: f.getPage(pageIndex), Index: objectIndex})
+func (f pdfFile) measureImageArea(page requests.Page, objectIndex int) (float64, error) {
+	object, err := f.instance.FPDFPage_GetObject(&requests.FPDFPage_GetObject{Page: page, Index: objectIndex})
 	if err != nil {
 		return 0, err
 	}

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
 import { RowCard } from '@/components/common/Card';
 import { CreditBalance } from '@/components/common/CreditBalance';
 import { TabHeader } from '@/components/common/Header';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen, ScrollContent } from '@/components/common/Screen';
+import { useToolForm } from '@/hooks/tools/use-tool-form';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectOperation, selectUnseenRunId } from '@/state/tools/slice';
 
@@ -18,6 +20,7 @@ export function ToolsScreen() {
   const { t } = useTranslation();
   const operation = useAppSelector(selectOperation);
   const unseenRunId = useAppSelector(selectUnseenRunId);
+  const form = useToolForm(operation);
   return (
     <Screen
       isTab
@@ -26,12 +29,20 @@ export function ToolsScreen() {
           <CreditBalance />
         </TabHeader>
       }
+      footer={
+        <Button
+          label={form.price === undefined ? t('tools.run.action') : t('tools.run.pricedAction', { count: form.price })}
+          isDisabled={!form.canRun}
+          isLoading={form.isStarting}
+          onPress={() => void form.submitForm()}
+        />
+      }
     >
       <ScrollContent>
         <OperationPicker operation={operation} />
         {unseenRunId && <UnseenRunCard runId={unseenRunId} />}
         <InputCard operation={operation} />
-        <ToolForm key={operation} operation={operation} />
+        <ToolForm operation={operation} form={form} />
         <RowCard>
           <ListRow
             icon="image-search-outline"

@@ -22,7 +22,7 @@ import { useShowFailure } from '../use-failure';
 import { isModelLocked, useModels } from '../use-models';
 import { useIsOnline } from '../use-online';
 import { useCheckAccess } from '../use-paywall';
-import { useAppDispatch, useAppSelector } from '../use-store';
+import { useAppDispatch, useAppSelector, useAppStore } from '../use-store';
 
 const ESTIMATE_DELAY_MS = 400;
 
@@ -30,9 +30,9 @@ export function openResult(id: string) {
   router.navigate({ pathname: '/results/[id]', params: { id } });
 }
 
-/** The options, price and Run action of one operation. Mount it anew when the operation changes. */
+/** The options, price and Run action of `operation`. Each operation remembers its own options. */
 export function useToolForm(operation: ToolOperation) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const checkAccess = useCheckAccess();
   const isOnline = useIsOnline();
   const input = useAppSelector(selectToolInput);
@@ -41,26 +41,25 @@ export function useToolForm(operation: ToolOperation) {
   const { startRun, isStarting } = useStartRun();
 
   const schema = useOptionsSchema(operation);
-  const { control, handleSubmit, subscribe } = useForm<ToolOptions>({
+  const { control, handleSubmit, reset, subscribe } = useForm<ToolOptions>({
     defaultValues: options,
     resolver: zodResolver(schema),
   });
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => dispatch(toolActions.optionsChanged({ operation, options: values })),
-      }),
-    [subscribe, dispatch, operation],
-  );
+  useEffect(() => {
+    reset(selectToolOptions(store.getState(), operation));
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => store.dispatch(toolActions.optionsChanged({ operation, options: values })),
+    });
+  }, [reset, subscribe, store, operation]);
 
   const hasInput = input.text.trim() !== '';
   const request = hasInput && model ? buildRequest(operation, input, { ...options, modelId: model.id }) : undefined;
   const pricedInput = useDebouncedValue(input, ESTIMATE_DELAY_MS);
   const pricedQuery = useDebouncedValue(options.query, ESTIMATE_DELAY_MS);
   const pricedRequest =
-    request && pricedInput.text.trim() !== ''
-      ? buildRequest(operation, pricedInput, { ...options, modelId: request.modelId ?? '', query: pricedQuery })
+    hasInput && model && pricedInput.text.trim() !== ''
+      ? buildRequest(operation, pricedInput, { ...options, modelId: model.id, query: pricedQuery })
       : undefined;
   const estimate = useQuery({
     ...createEstimateQuery(pricedRequest, pricedInput.document?.scannedPages.length),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
-import { useToolForm } from '@/hooks/tools/use-tool-form';
+import type { useToolForm } from '@/hooks/tools/use-tool-form';
 import { useAppDispatch } from '@/hooks/use-store';
 import type { ToolOperation } from '@/services/api/generated';
 import { toolActions } from '@/state/tools/slice';
@@ -11,10 +11,14 @@ import { toolActions } from '@/state/tools/slice';
 import { Notice } from '../Notice';
 import { OptionRows } from './OptionRows';
 
-export function ToolForm({ operation }: { operation: ToolOperation }) {
+interface ToolFormProps {
+  operation: ToolOperation;
+  form: ReturnType<typeof useToolForm>;
+}
+
+export function ToolForm({ operation, form: { control, model, problem } }: ToolFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { control, model, price, problem, canRun, isStarting, submitForm } = useToolForm(operation);
   const canSummarizeInstead = problem === 'tooLong' && operation !== 'summarize' && operation !== 'find';
 
   return (
@@ -54,12 +58,6 @@ export function ToolForm({ operation }: { operation: ToolOperation }) {
           )}
         </Notice>
       )}
-      <Button
-        label={price === undefined ? t('tools.run.action') : t('tools.run.pricedAction', { count: price })}
-        isDisabled={!canRun}
-        isLoading={isStarting}
-        onPress={() => void submitForm()}
-      />
     </>
   );
 }

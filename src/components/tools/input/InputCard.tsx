@@ -55,6 +55,7 @@ export function InputCard({ operation }: { operation: ToolOperation }) {
           icon="content-paste"
           label={t('tools.input.paste')}
           isDisabled={isBusy}
+          style={styles.source}
           onPress={() => void input.pasteText()}
         />
         <Button
@@ -63,9 +64,10 @@ export function InputCard({ operation }: { operation: ToolOperation }) {
           icon="file-document-outline"
           label={t('tools.input.import')}
           isDisabled={isBusy || !isOnline}
+          style={styles.source}
           onPress={() => void input.pickDocument()}
         />
-        <ScanButton isDisabled={isBusy || !isOnline} onPhotos={scan.scanPhotos} />
+        <ScanButton isDisabled={isBusy || !isOnline} onPhotos={scan.scanPhotos} style={styles.source} />
       </View>
     </Card>
   );
@@ -74,5 +76,6 @@ export function InputCard({ operation }: { operation: ToolOperation }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
   input: { ...INPUT_HEIGHT, lineHeight: typography.body.lineHeight },
+  source: { flexGrow: 1, paddingHorizontal: spacing.xs },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { Button } from '@/components/common/Button';
@@ -16,10 +17,11 @@ import { ScanCamera } from './ScanCamera';
 interface ScanButtonProps {
   isDisabled: boolean;
   onPhotos: (photos: Photo[]) => void;
+  style: StyleProp<ViewStyle>;
 }
 
 /** Shows the price of a page, then takes pages with the camera or from the photo library. */
-export function ScanButton({ isDisabled, onPhotos }: ScanButtonProps) {
+export function ScanButton({ isDisabled, onPhotos, style }: ScanButtonProps) {
   const { t } = useTranslation();
   const pickPhotos = usePickPhotos();
   const describeFailure = useDescribeFailure();
@@ -48,6 +50,7 @@ export function ScanButton({ isDisabled, onPhotos }: ScanButtonProps) {
         label={t('tools.input.scan')}
         isDisabled={isDisabled}
         onPress={() => void openSources()}
+        style={style}
       />
       {step === 'source' && (
         <ActionSheet

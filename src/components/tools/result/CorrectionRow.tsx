@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { spacing } from '@/constants/tokens';
-import type { Segment } from '@/utils/corrections';
+import { applyCorrections, type Segment } from '@/utils/corrections';
 
-const CONTEXT_LENGTH = 24;
+const CONTEXT_LENGTH = 18;
+const CONTEXT_SEGMENTS = 6;
 
 interface CorrectionRowProps {
   segments: Segment[];
@@ -20,6 +21,7 @@ export function CorrectionRow({ segments, index, isAccepted, onDecide }: Correct
   const { original = '', corrected = '' } = segments[index] ?? {};
   const change = { original: revealWhitespace(original), corrected: revealWhitespace(corrected) };
   const isReplacement = original !== '' && corrected !== '';
+  const joinSegments = (start: number, end: number) => applyCorrections(segments.slice(Math.max(start, 0), end), []);
 
   return (
     <View style={styles.row}>
@@ -39,9 +41,9 @@ export function CorrectionRow({ segments, index, isAccepted, onDecide }: Correct
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
           {formatContext(
-            segments[index - 1]?.original ?? '',
+            joinSegments(index - CONTEXT_SEGMENTS, index),
             isAccepted ? corrected : original,
-            segments[index + 1]?.original ?? '',
+            joinSegments(index + 1, index + 1 + CONTEXT_SEGMENTS),
           )}
         </AppText>
       </View>

@@ -1,19 +1,30 @@
 import { camera } from '@/services/camera';
+import { disabledCrashReporter } from '@/services/crash-reporter';
 import { documentPicker } from '@/services/document-picker';
 import { createHttpTransport } from '@/services/http-transport';
 import { photoPicker } from '@/services/photo-picker';
+import { playback } from '@/services/playback';
 import type { Services } from '@/services/services';
 
+import { browserAudioSamples } from './browser-audio-samples';
+import { askChoiceInBrowser } from './browser-choice';
 import { browserFiles } from './browser-files';
+import { browserMediaFiles } from './browser-media-files';
 import { browserSecureStorage } from './browser-secure-storage';
 import { browserSystem } from './browser-system';
+import { createFakeBilling } from './fake-billing';
 
 /** The services of the browser preview. */
 export function createBrowserServices(): Services {
   return {
+    billing: createFakeBilling(askChoiceInBrowser),
+    crashReporter: disabledCrashReporter,
     transport: createHttpTransport(),
     secureStorage: browserSecureStorage,
     files: browserFiles,
+    mediaFiles: browserMediaFiles,
+    playback,
+    audioSamples: browserAudioSamples,
     photoPicker,
     documentPicker,
     camera,

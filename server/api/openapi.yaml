@@ -54,7 +54,10 @@ paths:
   /auth/convert:
     post:
       operationId: convertGuest
-      description: Gives the calling guest an email address and keeps its data.
+      description: |
+        Gives the calling guest an email address and keeps its data. If the address is registered, the
+        guest is merged into that account; while the guest has work running, the answer is `conflict`
+        and the proof stays valid.
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/EmailProof' } } } }
       responses:
         '200': { description: The account and a new session., content: { application/json: { schema: { $ref: '#/components/schemas/SignInResult' } } } }
@@ -71,6 +74,32 @@ paths:
       responses:
         '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
         default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAccount
+      description: Revokes every session and detaches the email at once. A background task deletes all rows and files.
+      responses:
+        '204': { description: The deletion is recorded. }
+        default: { $ref: '#/components/responses/Error' }
+  /account/export:
+    get:
+      operationId: exportAccount
+      description: Limited to 10 requests an hour.
+      responses:
+        '200': { description: Everything stored about the caller., content: { application/json: { schema: { $ref: '#/components/schemas/AccountExport' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sessions:
+    get:
+      operationId: listSessions
+      responses:
+        '200': { description: 'The signed-in devices: the calling one, then the most recently used.', content: { application/json: { schema: { $ref: '#/components/schemas/SessionList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sessions/{id}:
+    delete:
+      operationId: revokeSession
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
   /settings:
     get:
       operationId: getSettings
@@ -85,6 +114,20 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Credits and purchases
+  /products:
+    get:
+      operationId: listProducts
+      responses:
+        '200': { description: What each product grants. Prices come from the device's store., content: { application/json: { schema: { $ref: '#/components/schemas/ProductList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /purchases:
+    post:
+      operationId: redeemReceipt
+      description: Grants a transaction once. Repeating the request succeeds and grants nothing.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseRequest' } } } }
+      responses:
+        '200': { description: The caller after the purchase., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
+        default: { $ref: '#/components/responses/Error' }
   /credits/ledger:
     get:
       operationId: listLedgerEntries
@@ -318,6 +361,60 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Media jobs and the library
+  /jobs:
+    get:
+      operationId: listJobs
+      responses:
+        '200': { description: 'Every unfinished job and the 10 that finished last, newest first.', content: { application/json: { schema: { $ref: '#/components/schemas/MediaJobList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createJob
+      description: Debits the price and queues the job. A user may have 10 unfinished jobs, of which 2 run at a time.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/JobRequest' } } } }
+      responses:
+        '200': { description: 'The job.', content: { application/json: { schema: { $ref: '#/components/schemas/MediaJob' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: 'The job.', content: { application/json: { schema: { $ref: '#/components/schemas/MediaJob' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteJob
+      description: Refunds a queued job first. A running job answers conflict.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The job and its files are deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /jobs/{id}/cancel:
+    post:
+      operationId: cancelJob
+      description: Cancels and refunds a queued job. A job that has started answers conflict.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { description: 'The cancelled job.', content: { application/json: { schema: { $ref: '#/components/schemas/MediaJob' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /jobs/{id}/events:
+    get:
+      operationId: followJob
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: Server-sent events. A `status` (MediaJob) comes at once and on each change, until the job ends.
+          content: { text/event-stream: { schema: { type: string } } }
+        default: { $ref: '#/components/responses/Error' }
+  /library:
+    get:
+      operationId: listLibraryItems
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/LibraryFilter' } }
+        - { name: query, in: query, description: 'Literal text of at most 200 characters, found in any letter case.', schema: { type: string } }
+      responses:
+        '200': { description: '30 generated media, tool results and photo analyses, newest first.', content: { application/json: { schema: { $ref: '#/components/schemas/LibraryPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # Voices
 
@@ -413,6 +510,7 @@ components:
           type: string
           description: The base64url SHA-256 of codeVerifier. Without it the email has a code and no link.
           x-oapi-codegen-extra-tags: { validate: 'omitempty,len=43,base64rawurl' }
+        language: { type: string, description: 'The language of the email: en, es or zh. Any other value gives English.' }
     SignInEmailResult:
       type: object
       required: [resendDelaySeconds]
@@ -433,6 +531,30 @@ components:
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
+    DeviceSession:
+      type: object
+      required: [id, kind, deviceName, isCurrent, createdAt, lastUsedAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { type: string, enum: [phone, watch] }
+        deviceName: { type: string }
+        isCurrent: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        lastUsedAt: { type: string, format: date-time, description: Accurate to an hour. }
+    SessionList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/DeviceSession' } }
+    AccountExport:
+      type: object
+      required: [exportedAt, tables]
+      properties:
+        exportedAt: { type: string, format: date-time }
+        tables:
+          type: object
+          description: The caller's rows by table name. A column that names a stored file holds its signed URL.
+          additionalProperties: { type: array, items: { type: object, additionalProperties: true } }
     Settings:
       type: object
       required: [defaultModelId, voiceId, speechRate, temperature, systemPrompt, wakeWordEnabled, uiLanguage]
@@ -446,6 +568,25 @@ components:
         uiLanguage: { type: string, enum: [system, en, es, zh], x-oapi-codegen-extra-tags: { validate: oneof=system en es zh } }
 
     # Credits and purchases
+    Product:
+      type: object
+      required: [id, kind, credits]
+      properties:
+        id: { type: string }
+        kind: { type: string, enum: [consumable, subscription] }
+        credits: { type: integer, description: 'For a subscription, the credits of each period.' }
+        plan: { $ref: '#/components/schemas/Plan' }
+    ProductList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Product' } }
+    PurchaseRequest:
+      type: object
+      required: [receipt]
+      properties:
+        receipt: { type: string, x-oapi-codegen-extra-tags: { validate: 'required,max=8192' } }
+        isRestore: { type: boolean, description: 'Also moves an active subscription from another account, without its credits.' }
     LedgerReason: { type: string, enum: [signup, daily_grant, purchase, subscription, usage, refund, merge, adjustment] }
     LedgerFeature: { type: string, enum: [chat, search, rewrite, translate, grammar, summarize, find, scan, analysis, image, image_edit, video, music, sfx] }
     CreditLedger:
@@ -486,6 +627,8 @@ components:
         costPer1kTokens: { type: integer }
         reservedInputTokens: { type: integer }
         costPerJob: { type: integer }
+        costPeriodSeconds: { type: integer, description: 'When set, costPerJob is charged for each started period of this length.' }
+        maxSampleSeconds: { type: integer, description: How much of the start of a sample a music model uses. }
     ModelList:
       type: object
       required: [items]
@@ -791,6 +934,71 @@ components:
         createdAt: { type: string, format: date-time }
 
     # Media jobs and the library
+    JobType: { type: string, enum: [image, image_edit, video, music, sfx] }
+    JobStatus: { type: string, enum: [queued, running, succeeded, failed, cancelled] }
+    ImageSize: { type: string, enum: [square, portrait, landscape] }
+    JobParams:
+      type: object
+      properties:
+        size: { $ref: '#/components/schemas/ImageSize' }
+        durationSeconds: { type: integer, description: '4 or 8 for video, 10 to 90 for music, 1 to 20 for sfx.' }
+    JobRequest:
+      type: object
+      required: [id, type, modelId, prompt, params]
+      properties:
+        id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        type: { $ref: '#/components/schemas/JobType' }
+        modelId: { type: string, x-oapi-codegen-extra-tags: { validate: required } }
+        prompt: { type: string, description: 'At most 4,000 characters. For image_edit, the edit instruction.', x-oapi-codegen-extra-tags: { validate: max=4000 } }
+        params: { $ref: '#/components/schemas/JobParams' }
+        uploadId: { type: string, format: uuid, x-go-type-skip-optional-pointer: false, description: 'The source image of image_edit, or the optional sample of music.' }
+    MediaJob:
+      type: object
+      required: [id, userId, type, modelId, modelName, prompt, params, status, creditsReserved, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/JobType' }
+        modelId: { type: string }
+        modelName: { type: string }
+        prompt: { type: string }
+        params: { $ref: '#/components/schemas/JobParams' }
+        uploadId: { type: string, format: uuid, x-go-type-skip-optional-pointer: false }
+        inputMediaUrl: { type: string }
+        status: { $ref: '#/components/schemas/JobStatus' }
+        outputUrl: { type: string }
+        thumbnailUrl: { type: string, description: Images only. }
+        errorCode: { $ref: '#/components/schemas/ErrorCode' }
+        errorMessage: { type: string, description: As the message of an ApiError with errorCode. }
+        creditsReserved: { type: integer }
+        createdAt: { type: string, format: date-time }
+        startedAt: { type: string, format: date-time, x-go-type-skip-optional-pointer: false }
+        finishedAt: { type: string, format: date-time, x-go-type-skip-optional-pointer: false }
+    MediaJobList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MediaJob' } }
+    LibraryFilter: { type: string, enum: [all, image, video, audio, text] }
+    LibraryItemType: { type: string, enum: [image, image_edit, video, music, sfx, rewrite, translate, grammar, summarize, find, analysis] }
+    LibraryItem:
+      type: object
+      required: [id, type, title, createdAt]
+      properties:
+        id: { type: string, format: uuid, description: 'The id of the job, tool run or photo analysis.' }
+        type: { $ref: '#/components/schemas/LibraryItemType' }
+        title: { type: string }
+        excerpt: { type: string, description: The start of a tool result. }
+        thumbnailUrl: { type: string, description: For images and photo analyses. }
+        videoUrl: { type: string }
+        durationSeconds: { type: integer }
+        createdAt: { type: string, format: date-time }
+    LibraryPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/LibraryItem' } }
+        nextCursor: { type: string }
 
     # Voices
 

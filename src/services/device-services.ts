@@ -1,8 +1,13 @@
+import { audioSamples } from './audio-samples';
+import { unavailableBilling } from './billing';
+import { startCrashReporter } from './bugsnag';
 import { camera } from './camera';
 import { documentPicker } from './document-picker';
 import { deviceFiles } from './files';
 import { createHttpTransport } from './http-transport';
+import { deviceMediaFiles } from './media-files';
 import { photoPicker } from './photo-picker';
+import { playback } from './playback';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
 import { deviceSystem } from './system';
@@ -10,9 +15,14 @@ import { deviceSystem } from './system';
 /** The services of a phone or tablet. */
 export function createDeviceServices(): Services {
   return {
+    billing: unavailableBilling,
+    crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
     transport: createHttpTransport(),
     secureStorage: deviceSecureStorage,
     files: deviceFiles,
+    mediaFiles: deviceMediaFiles,
+    playback,
+    audioSamples,
     photoPicker,
     documentPicker,
     camera,

@@ -6,8 +6,10 @@ import { persistReducer } from 'redux-persist';
 
 import type { Services } from '@/services/services';
 
+import { appearanceSlice } from './appearance';
 import { draftsSlice } from './chat/drafts';
 import { streamsSlice } from './chat/streams';
+import { creationSlice } from './create/slice';
 import { sessionSlice } from './session';
 import { omitLongToolInput, toolsSlice } from './tools/slice';
 
@@ -18,14 +20,16 @@ export interface ThunkDependencies {
 }
 
 const rootReducer = combineReducers({
+  appearance: appearanceSlice.reducer,
   session: sessionSlice.reducer,
   drafts: draftsSlice.reducer,
   streams: streamsSlice.reducer,
   tools: toolsSlice.reducer,
+  creation: creationSlice.reducer,
 });
 
 /** The slices that survive a restart. The session has its own, secure storage. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['drafts', 'tools'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['appearance', 'drafts', 'creation', 'tools'];
 
 export function createStore(dependencies: ThunkDependencies) {
   const persistConfig = {

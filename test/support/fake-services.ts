@@ -1,6 +1,9 @@
+import { unavailableBilling } from '@/services/billing';
 import type { HttpTransport } from '@/services/http-transport';
 import type { SecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
+
+import { createFakeMediaServices } from './fake-media-services';
 
 function createSecureStorage(): SecureStorage {
   const values = new Map<string, string>();
@@ -13,6 +16,8 @@ function createSecureStorage(): SecureStorage {
 
 export function createFakeServices(transport: HttpTransport): Services {
   return {
+    billing: unavailableBilling,
+    crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     transport,
     secureStorage: createSecureStorage(),
     files: {
@@ -20,9 +25,15 @@ export function createFakeServices(transport: HttpTransport): Services {
       shareTextFile: jest.fn(),
       deleteCachedFiles: jest.fn(),
     },
+    ...createFakeMediaServices(),
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' as const })) },
     documentPicker: { pickDocument: jest.fn(async () => undefined) },
     camera: { requestPermission: jest.fn(async () => false), Viewfinder: () => null },
-    system: { deviceName: 'Test phone', shareText: jest.fn(async () => undefined), openAppSettings: jest.fn() },
+    system: {
+      deviceName: 'Test phone',
+      setColorScheme: jest.fn(),
+      shareText: jest.fn(async () => undefined),
+      openAppSettings: jest.fn(),
+    },
   };
 }

@@ -1,4 +1,6 @@
+import { camera } from '@/services/camera';
 import { disabledCrashReporter } from '@/services/crash-reporter';
+import { documentPicker } from '@/services/document-picker';
 import { createHttpTransport } from '@/services/http-transport';
 import { photoPicker } from '@/services/photo-picker';
 import { playback } from '@/services/playback';
@@ -24,6 +26,8 @@ export function createBrowserServices(): Services {
     playback,
     audioSamples: browserAudioSamples,
     photoPicker,
+    documentPicker,
+    camera,
     system: browserSystem,
   };
 }

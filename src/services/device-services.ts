@@ -1,6 +1,8 @@
 import { audioSamples } from './audio-samples';
 import { unavailableBilling } from './billing';
 import { startCrashReporter } from './bugsnag';
+import { camera } from './camera';
+import { documentPicker } from './document-picker';
 import { deviceFiles } from './files';
 import { createHttpTransport } from './http-transport';
 import { deviceMediaFiles } from './media-files';
@@ -22,6 +24,8 @@ export function createDeviceServices(): Services {
     playback,
     audioSamples,
     photoPicker,
+    documentPicker,
+    camera,
     system: deviceSystem,
   };
 }

@@ -1,6 +1,8 @@
 import type { AudioSamples } from './audio-samples';
 import type { Billing } from './billing';
+import type { Camera } from './camera';
 import type { CrashReporter } from './crash-reporter';
+import type { DocumentPicker } from './document-picker';
 import type { Files } from './files';
 import type { HttpTransport } from './http-transport';
 import type { MediaFiles } from './media-files';
@@ -20,5 +22,7 @@ export interface Services {
   playback: Playback;
   audioSamples: AudioSamples;
   photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
+  camera: Camera;
   system: System;
 }

@@ -1,11 +1,26 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
+import { RowCard } from '@/components/common/Card';
 import { CreditBalance } from '@/components/common/CreditBalance';
 import { TabHeader } from '@/components/common/Header';
-import { Screen } from '@/components/common/Screen';
+import { ListRow } from '@/components/common/ListRow';
+import { Screen, ScrollContent } from '@/components/common/Screen';
+import { useToolForm } from '@/hooks/tools/use-tool-form';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectOperation, selectUnseenRunId } from '@/state/tools/slice';
+
+import { ToolForm } from './form/ToolForm';
+import { InputCard } from './input/InputCard';
+import { OperationPicker } from './OperationPicker';
+import { UnseenRunCard } from './UnseenRunCard';
 
 export function ToolsScreen() {
   const { t } = useTranslation();
+  const operation = useAppSelector(selectOperation);
+  const unseenRunId = useAppSelector(selectUnseenRunId);
+  const form = useToolForm(operation);
   return (
     <Screen
       isTab
@@ -14,8 +29,30 @@ export function ToolsScreen() {
           <CreditBalance />
         </TabHeader>
       }
+      footer={
+        <Button
+          label={form.price === undefined ? t('tools.run.action') : t('tools.run.pricedAction', { count: form.price })}
+          isDisabled={!form.canRun}
+          isLoading={form.isStarting}
+          onPress={() => void form.submitForm()}
+        />
+      }
     >
-      {null}
+      <ScrollContent>
+        <OperationPicker operation={operation} />
+        {unseenRunId && <UnseenRunCard runId={unseenRunId} />}
+        <InputCard operation={operation} />
+        <ToolForm operation={operation} form={form} />
+        <RowCard>
+          <ListRow
+            icon="image-search-outline"
+            tint="green"
+            title={t('tools.analysis.title')}
+            description={t('tools.analysis.description')}
+            onPress={() => router.navigate('/analyze')}
+          />
+        </RowCard>
+      </ScrollContent>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
@@ -15,10 +16,16 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"medley/server/internal/app"
-	"medley/server/internal/completion"
 	"medley/server/internal/config"
 	"medley/server/internal/httpapi"
+	"medley/server/internal/metrics"
 	"medley/server/internal/postgres"
+)
+
+const (
+	metricsTimeout = 10 * time.Second
+	// workerDrainTimeout lets an image or audio call finish. A video is resumed by another worker.
+	workerDrainTimeout = 2 * time.Minute
 )
 
 func main() {
@@ -72,12 +79,21 @@ func runApp(ctx context.Context, run func(context.Context, config.Config, *app.A
 	}
 	defer pool.Close()
 	application, err := app.New(app.Dependencies{
-		Config: configuration, Pool: pool, CatalogYAML: catalogYAML, Timeouts: completion.DefaultTimeouts, Now: time.Now,
+		Config: configuration, Pool: pool, CatalogYAML: catalogYAML, Now: time.Now,
 	})
 	if err != nil {
 		return err
 	}
 	defer application.Close()
+	if configuration.MetricsAddress != "" {
+		listener, err := net.Listen("tcp", configuration.MetricsAddress)
+		if err != nil {
+			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+		}
+		metricsServer := &http.Server{Handler: metrics.NewHandler(pool), ReadTimeout: metricsTimeout, WriteTimeout: metricsTimeout}
+		go func() { _ = metricsServer.Serve(listener) }() // Returns when the server is closed.
+		defer metricsServer.Close()
+	}
 	return run(ctx, configuration, application)
 }
 
@@ -91,5 +107,7 @@ func serveAPI(ctx context.Context, configuration config.Config, application *app
 }
 
 func runWorker(ctx context.Context, _ config.Config, application *app.App) error {
-	return application.NewWorker().Run(ctx)
+	worker := application.NewWorker()
+	worker.DrainTimeout = workerDrainTimeout
+	return worker.Run(ctx)
 }

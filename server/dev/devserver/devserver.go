@@ -104,12 +104,12 @@ func (s *Server) start(options Options) error {
 	if err != nil {
 		return err
 	}
+	configuration.Timeouts = options.Timeouts
 
 	s.App, err = app.New(app.Dependencies{
 		Config:      configuration,
 		Pool:        options.Pool,
 		CatalogYAML: []byte(strings.ReplaceAll(options.CatalogYAML, "FAKE_PROVIDER_URL", provider.URL)),
-		Timeouts:    options.Timeouts,
 		Now:         options.Now,
 	})
 	if err != nil {

@@ -35,7 +35,6 @@ type Dependencies struct {
 	Config      config.Config
 	Pool        *pgxpool.Pool
 	CatalogYAML []byte
-	Timeouts    completion.Timeouts
 	Now         func() time.Time
 }
 
@@ -64,12 +63,13 @@ func New(dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}
+	redisOptions.ContextTimeoutEnabled = true
 	redisClient := redis.NewClient(redisOptions)
 
 	objects := objectstore.NewStore(configuration.Storage)
 	urls := objectstore.NewURLSigner(configuration.Secret, configuration.PublicURL, now)
 	credits := credit.NewService(pool, now)
-	completions := completion.NewClient(dependencies.Timeouts)
+	completions := completion.NewClient(configuration.Timeouts)
 	server := &httpapi.Server{
 		Config:  configuration.HTTP,
 		Pool:    pool,

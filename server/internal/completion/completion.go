@@ -13,6 +13,7 @@ import (
 	"medley/server/api"
 	"medley/server/internal/apperror"
 	"medley/server/internal/catalog"
+	"medley/server/internal/metrics"
 )
 
 const maxAttempts = 3
@@ -21,8 +22,8 @@ var errTimeout = errors.New("provider timeout")
 
 // Timeouts bound a model call.
 type Timeouts struct {
-	FirstDelta time.Duration // until the first text or reasoning, retries included
-	Idle       time.Duration // between later deltas
+	FirstDelta time.Duration `env:"PROVIDER_FIRST_DELTA_TIMEOUT" validate:"gt=0"` // until the first text or reasoning, retries included
+	Idle       time.Duration `env:"PROVIDER_IDLE_TIMEOUT" validate:"gt=0"`        // between later deltas
 	Total      time.Duration
 	RetryDelay time.Duration // before the first retry, when the provider names no delay
 }
@@ -73,11 +74,15 @@ func (c *Client) Stream(ctx context.Context, model catalog.Model, request catalo
 	deltaTimer := time.AfterFunc(c.timeouts.FirstDelta, func() { cancelCall(errTimeout) })
 	defer deltaTimer.Stop()
 
+	startedAt := time.Now()
 	var text, reasoning strings.Builder
 	hasOutput := func() bool { return text.Len()+reasoning.Len() > 0 }
 	handleDelta := func(delta catalog.Delta) {
 		if delta == (catalog.Delta{}) {
 			return
+		}
+		if !hasOutput() {
+			metrics.FirstDeltaSeconds.WithLabelValues(model.ID).Observe(time.Since(startedAt).Seconds())
 		}
 		deltaTimer.Reset(c.timeouts.Idle)
 		delta = catalog.Delta{Text: removeNUL(delta.Text), Reasoning: removeNUL(delta.Reasoning)}
@@ -106,10 +111,15 @@ func (c *Client) Stream(ctx context.Context, model catalog.Model, request catalo
 	if err == nil && result.Text == "" && !result.IsTruncated {
 		err = errors.New("provider finished without text")
 	}
-	if err != nil && ctx.Err() != nil {
+	if err == nil {
+		return result, nil
+	}
+	if ctx.Err() != nil {
 		return result, context.Cause(ctx)
 	}
-	return result, convertError(callCtx, model, err)
+	err = convertError(callCtx, model, err)
+	metrics.ProviderErrors.WithLabelValues(model.ID, string(apperror.From(err).Code)).Inc()
+	return result, err
 }
 
 // waitForRetry sleeps for the retry delay of err and reports whether to call again.
@@ -132,9 +142,6 @@ func (c *Client) waitForRetry(ctx context.Context, err error, attempt int) bool 
 }
 
 func convertError(callCtx context.Context, model catalog.Model, err error) error {
-	if err == nil {
-		return nil
-	}
 	if refusal, ok := errors.AsType[*catalog.RefusalError](err); ok {
 		return apperror.New(api.ErrorCodeProviderRefusal, "%s", removeNUL(refusal.Reason))
 	}

@@ -8,6 +8,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"math"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,6 +17,7 @@ import (
 
 	"medley/server/api"
 	"medley/server/internal/apperror"
+	"medley/server/internal/metrics"
 )
 
 // Grants of the free plan.
@@ -132,5 +134,6 @@ func (w *Wallet) Apply(ctx context.Context, entry Entry) error {
 	if err != nil {
 		return fmt.Errorf("apply %s entry of %d credits: %w", entry.Reason, entry.Delta, err)
 	}
+	metrics.Credits.WithLabelValues(string(entry.Reason)).Add(math.Abs(float64(entry.Delta)))
 	return nil
 }

@@ -14,6 +14,7 @@ import (
 	"medley/server/api"
 	"medley/server/internal/apperror"
 	"medley/server/internal/catalog"
+	"medley/server/internal/metrics"
 )
 
 const (
@@ -51,7 +52,9 @@ func (s *Service) HandleRunJob(ctx context.Context, task *asynq.Task) error {
 		return ctx.Err() // The worker is stopping. Another one takes over when the lease expires.
 	}
 	if err != nil {
-		err = s.failJob(ctx, id, describeFailure(runCtx, *job, err))
+		failure := describeFailure(runCtx, *job, err)
+		metrics.ProviderErrors.WithLabelValues(job.ModelID, string(failure.Code)).Inc()
+		err = s.failJob(ctx, id, failure)
 	}
 	return errors.Join(err, s.enqueueNextJob(ctx, job.UserID), s.deleteEndedOperations(ctx, &id))
 }

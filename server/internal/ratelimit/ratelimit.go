@@ -12,6 +12,9 @@ import (
 	"medley/server/internal/apperror"
 )
 
+// checkTimeout keeps an unreachable Redis from delaying every request.
+const checkTimeout = time.Second
+
 // Rule allows Count requests per Period for each key. A Count of zero disables the rule.
 type Rule struct {
 	Name   string
@@ -36,6 +39,8 @@ func (l *Limiter) Check(ctx context.Context, rule Rule, key string) error {
 	if rule.Count == 0 {
 		return nil
 	}
+	ctx, cancel := context.WithTimeout(ctx, checkTimeout)
+	defer cancel()
 	result, err := l.limiter.Allow(ctx, rule.Name+":"+key, redis_rate.Limit{Rate: rule.Count, Burst: rule.Count, Period: rule.Period})
 	if err != nil {
 		slog.Warn("rate limit not checked", "rule", rule.Name, "error", err)

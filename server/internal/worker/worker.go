@@ -30,6 +30,8 @@ type Worker struct {
 	// Handlers maps the type of each enqueued task to its handler.
 	Handlers      map[string]asynq.HandlerFunc
 	PeriodicTasks []PeriodicTask
+	// DrainTimeout is how long running tasks may take to finish at shutdown. Zero means 8 s.
+	DrainTimeout time.Duration
 }
 
 // Run processes tasks until ctx ends, then waits for the running ones.
@@ -52,6 +54,7 @@ func (w *Worker) Run(ctx context.Context) error {
 	server := asynq.NewServerFromRedisClient(w.Redis, asynq.Config{
 		Concurrency:       concurrency,
 		TaskCheckInterval: taskCheckInterval,
+		ShutdownTimeout:   w.DrainTimeout,
 		LogLevel:          asynq.WarnLevel,
 		ErrorHandler: asynq.ErrorHandlerFunc(func(_ context.Context, task *asynq.Task, err error) {
 			slog.Error("task failed", "type", task.Type(), "error", err)

@@ -11,6 +11,7 @@ import { draftsSlice } from './chat/drafts';
 import { streamsSlice } from './chat/streams';
 import { creationSlice } from './create/slice';
 import { sessionSlice } from './session';
+import { omitLongToolInput, toolsSlice } from './tools/slice';
 
 export interface ThunkDependencies {
   services: Services;
@@ -23,16 +24,24 @@ const rootReducer = combineReducers({
   session: sessionSlice.reducer,
   drafts: draftsSlice.reducer,
   streams: streamsSlice.reducer,
+  tools: toolsSlice.reducer,
   creation: creationSlice.reducer,
 });
 
 /** The slices that survive a restart. The session has its own, secure storage. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['appearance', 'drafts', 'creation'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['appearance', 'drafts', 'creation', 'tools'];
 
 export function createStore(dependencies: ThunkDependencies) {
-  const persistConfig = { key: 'state', version: 1, storage: AsyncStorage, whitelist: PERSISTED_SLICES, timeout: 0 };
+  const persistConfig = {
+    key: 'state',
+    version: 1,
+    storage: AsyncStorage,
+    whitelist: PERSISTED_SLICES,
+    transforms: [omitLongToolInput],
+    timeout: 0,
+  };
   return configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer: persistReducer<RootState>(persistConfig, rootReducer),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: dependencies }, serializableCheck: false, immutableCheck: false }),
   });

@@ -27,6 +27,13 @@ export function createFakeServices(transport: HttpTransport): Services {
     },
     ...createFakeMediaServices(),
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' as const })) },
-    system: { deviceName: 'Test phone', setColorScheme: jest.fn(), shareText: jest.fn(), openAppSettings: jest.fn() },
+    documentPicker: { pickDocument: jest.fn(async () => undefined) },
+    camera: { requestPermission: jest.fn(async () => false), Viewfinder: () => null },
+    system: {
+      deviceName: 'Test phone',
+      setColorScheme: jest.fn(),
+      shareText: jest.fn(async () => undefined),
+      openAppSettings: jest.fn(),
+    },
   };
 }

@@ -66,7 +66,7 @@ test('grammar and rewrite', async ({ page, guest: _guest }) => {
 
 test('progress and failures', async ({ page, guest: _guest }) => {
   await openTool(page, 'Rewrite');
-  await getToolInput(page).fill(`${'The night train leaves at ten.\n\n'.repeat(600)}[timeout]`);
+  await getToolInput(page).fill(`${'The night train leaves at ten.\n\n'.repeat(600)}[slow]`);
   await runTool(page);
   await expect(page.getByText('2 of 3')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'tools/running');

@@ -46,8 +46,6 @@ var grammarRules = []replacement{
 	{regexp.MustCompile(`\ba ([aei]\w+)`), "an $1"},
 	{regexp.MustCompile(`\b(do|does|did|ca|is)nt\b`), "${1}n’t"},
 	{regexp.MustCompile(`\bi\b`), "I"},
-	{regexp.MustCompile(`\bteh\b`), "the"},
-	{regexp.MustCompile(`\brecieve`), "receive"},
 }
 
 var plainWording = strings.NewReplacer(

@@ -13,7 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// ScannedPage, as the text of a page, makes CreatePDF draw a full-page image instead.
+// ScannedPage is the page text for which CreatePDF draws a full-page image.
 const ScannedPage = "<image>"
 
 // CreatePDF returns a PDF with one page for each of pages.

@@ -417,6 +417,12 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Voices
+  /voices:
+    get:
+      operationId: listVoices
+      responses:
+        '200': { description: The voice presets. The first is the default., content: { application/json: { schema: { $ref: '#/components/schemas/VoiceList' } } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # Watch pairing
 
@@ -1001,5 +1007,20 @@ components:
         nextCursor: { type: string }
 
     # Voices
+    Voice:
+      type: object
+      description: A preset that each device resolves to one of its installed voices.
+      required: [id, name, description, voiceIndex, pitch]
+      properties:
+        id: { type: string }
+        name: { type: object, description: By language code., additionalProperties: { type: string } }
+        description: { type: object, description: By language code., additionalProperties: { type: string } }
+        voiceIndex: { type: integer, description: 'Index into the installed voices of a language, best first, modulo their count.' }
+        pitch: { type: number, format: double, description: 1 is the normal pitch of the installed voice. }
+    VoiceList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Voice' } }
 
     # Watch pairing

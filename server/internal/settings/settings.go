@@ -26,7 +26,7 @@ func NewService(pool *pgxpool.Pool, models *catalog.Catalog) *Service {
 }
 
 // GetSettings returns the user's settings. A default model that has left the catalog, or was never
-// chosen, reads as the catalog's default.
+// chosen, reads as the catalog's default, and an unknown voice as the default voice.
 func (s *Service) GetSettings(ctx context.Context, userID uuid.UUID) (api.Settings, error) {
 	settings, err := postgres.QueryOne(ctx, s.pool, pgx.RowToStructByName[api.Settings], `
 		SELECT default_model_id, voice_id, speech_rate, temperature, system_prompt, wake_word_enabled, ui_language
@@ -37,6 +37,7 @@ func (s *Service) GetSettings(ctx context.Context, userID uuid.UUID) (api.Settin
 	if _, err := s.catalog.GetChatModel(settings.DefaultModelID); err != nil {
 		settings.DefaultModelID = s.catalog.GetDefaultModel().ID
 	}
+	settings.VoiceID = resolveVoiceID(settings.VoiceID)
 	return settings, nil
 }
 

@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#9333EA';
 const CAMERA_PERMISSION = 'Medley uses the camera for photos that you want to ask about or scan.';
+const WIDGET_DESCRIPTION = 'Opens Medley already listening.';
 
 const config: ExpoConfig = {
   name: 'Medley',
@@ -60,6 +61,56 @@ const config: ExpoConfig = {
       {
         savePhotosPermission: 'Medley saves the images and videos that you choose to your photos.',
         granularPermissions: [],
+      },
+    ],
+    [
+      'expo-speech-recognition',
+      { speechRecognitionPermission: 'Medley turns what you say into text, for dictation and hands-free questions.' },
+    ],
+    './plugins/with-hands-free-service',
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            name: 'Talk',
+            label: 'Talk',
+            description: WIDGET_DESCRIPTION,
+            minWidth: '40dp',
+            minHeight: '40dp',
+            targetCellWidth: 1,
+            targetCellHeight: 1,
+            resizeMode: 'horizontal|vertical',
+            previewImage: './assets/icon.png',
+          },
+          {
+            name: 'Ask',
+            label: 'Ask Medley',
+            description: WIDGET_DESCRIPTION,
+            minWidth: '180dp',
+            minHeight: '56dp',
+            targetCellWidth: 4,
+            targetCellHeight: 1,
+            resizeMode: 'horizontal',
+          },
+        ],
+      },
+    ],
+    './plugins/without-push-entitlement',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: 'app.medley.widgets',
+        groupIdentifier: 'group.app.medley',
+        widgets: [
+          {
+            name: 'Talk',
+            displayName: 'Talk',
+            description: WIDGET_DESCRIPTION,
+            supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryCircular'],
+            contentMarginsDisabled: true,
+          },
+        ],
       },
     ],
   ],

@@ -26,7 +26,8 @@ export function createSpeechQueue(
     if (outcome !== 'done') return;
     isSpeaking = true;
     try {
-      const utterance = synthesizer.speak(sentence, { ...options, locale: detectLocale(sentence, options.locale) });
+      const locale = options.isLocaleFixed ? options.locale : detectLocale(sentence, options.locale);
+      const utterance = synthesizer.speak(sentence, { ...options, locale });
       onSentence?.(sentence);
       await utterance;
     } catch {

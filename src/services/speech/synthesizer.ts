@@ -20,6 +20,8 @@ export interface SpeechOptions {
   rate: number;
   /** A BCP 47 tag. */
   locale: string;
+  /** Set where the text's language is known, so that the queue does not detect it. */
+  isLocaleFixed?: boolean;
 }
 
 export interface Synthesizer {

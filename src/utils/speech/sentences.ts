@@ -1,5 +1,5 @@
-import { closeInlineMarkup } from '../markdown/blocks';
 import { convertToSpeechText, type SpeechNotices } from './speech-text';
+import { closeInlineMarkup } from '../markdown/blocks';
 
 /** Far below the 4,000 characters that Android accepts, and short enough for a caption. */
 export const MAX_SENTENCE_LENGTH = 300;
@@ -14,7 +14,7 @@ const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 
 /** Returns the end index of the sentence that starts `text`, or undefined while it is incomplete. */
 function findSentenceEnd(text: string): number | undefined {
-  for (const match of text.slice(0, MAX_SENTENCE_LENGTH + 1).matchAll(SENTENCE_END)) {
+  for (const match of text.matchAll(SENTENCE_END)) {
     const endIndex = match.index + match[0].length;
     const sentence = text.slice(0, endIndex);
     const isAmbiguous = endIndex === text.length && AMBIGUOUS_END.test(sentence);
@@ -38,7 +38,7 @@ export function createSentenceReader(notices: SpeechNotices): SentenceReader {
       const text = convertToSpeechText(isComplete ? markdown : closeInlineMarkup(markdown), notices);
       const sentences: string[] = [];
       while (offset < text.length) {
-        const remainder = text.slice(offset);
+        const remainder = text.slice(offset, offset + MAX_SENTENCE_LENGTH + 1);
         const endIndex = findSentenceEnd(remainder) ?? (isComplete ? remainder.length : undefined);
         if (endIndex === undefined) break;
         sentences.push(remainder.slice(0, endIndex).trim());

@@ -1,0 +1,1 @@
+export { HandsFreeScreen as default } from '@/components/voice/HandsFreeScreen';

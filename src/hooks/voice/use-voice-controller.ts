@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { settingsQuery } from '@/state/queries';
+import { startVoiceController } from '@/state/voice/controller';
+import { selectVoice, voiceActions } from '@/state/voice/slice';
+import { checkMicrophoneAccess, voicesQuery } from '@/state/voice/speech';
+
+import { useServices } from '../use-services';
+import { useAppSelector, useAppStore } from '../use-store';
+
+/** Runs the voice controller with the user's settings, and opens the hands-free screen on the wake phrase. */
+export function useVoiceController() {
+  const { language } = useTranslation().i18n;
+  const services = useServices();
+  const store = useAppStore();
+  const isWakePhraseEnabled = useQuery(settingsQuery).data?.wakeWordEnabled ?? false;
+  const needsScreen = useAppSelector((state) => {
+    const { handsFree, chat } = selectVoice(state);
+    return handsFree.phase === 'listening' && !chat;
+  });
+  // Speech reads the voices from the cache. An observer refetches them after a failure.
+  useQuery(voicesQuery);
+
+  useEffect(() => startVoiceController(store, services), [store, services]);
+
+  useEffect(() => {
+    void store.dispatch(checkMicrophoneAccess());
+  }, [store, language]);
+
+  useEffect(() => {
+    store.dispatch(voiceActions.conditionsChanged({ isWakePhraseEnabled }));
+  }, [store, isWakePhraseEnabled]);
+
+  useEffect(() => {
+    if (!needsScreen) return;
+    Keyboard.dismiss();
+    router.navigate('/hands-free');
+  }, [needsScreen]);
+}

@@ -1,0 +1,55 @@
+/** Includes the spellings that recognizers produce for the name, and the punctuation that follows it. */
+const WAKE_PHRASE_PATTERN =
+  /(?:\b(?:hey|hay|hi|ok|okay|oye|ey|hola)|嘿|嗨|你好)[\s,.!，]*(?:med ?l(?:ey|ee|ie|y|i)|meddl?e?y|metl?e?y)\b[\s,.!?:，。！？]*/gi;
+const STOP_WORDS = ['stop', 'basta', 'detente', '停'];
+const STOP_COMMAND = /^(?:stop|cancel|never mind|para|basta|detente|cancela|停|停 止|停 下|取 消)$/;
+/** A Chinese character is one word. */
+const WORD = /[\u4E00-\u9FFF]|[a-z\d\u00C0-\u024F]+/g;
+/** A shorter repetition can be an answer, as in "coffee" after "Tea or coffee?". */
+const MIN_ECHO_WORD_COUNT = 3;
+
+function splitWords(text: string): string[] {
+  return text.toLowerCase().match(WORD) ?? [];
+}
+
+/** Returns the index after the last wake phrase in `text`, or undefined if it has none. */
+export function findWakePhraseEnd(text: string): number | undefined {
+  const match = [...text.matchAll(WAKE_PHRASE_PATTERN)].at(-1);
+  return match && match.index + match[0].length;
+}
+
+/** Reports whether the whole command only asks to stop listening. */
+export function isStopCommand(command: string): boolean {
+  return STOP_COMMAND.test(splitWords(command).join(' '));
+}
+
+/**
+ * Reports whether heardText has a stop word that is not an echo of spokenSentences. Each spoken stop word
+ * accounts for one heard one, if it starts a sentence or shares one of its two preceding words with it.
+ */
+export function containsUserStop(heardText: string, spokenSentences: string[]): boolean {
+  const heardWords = splitWords(heardText);
+  const spokenWords = spokenSentences.map(splitWords);
+  const spokenStops = spokenWords.flatMap((words) =>
+    words.flatMap((word, index) => (STOP_WORDS.some((stop) => word.startsWith(stop)) ? [{ words, index }] : [])),
+  );
+
+  for (const [heardIndex, heardWord] of heardWords.entries()) {
+    if (!STOP_WORDS.includes(heardWord)) continue;
+    const echoIndex = spokenStops.findIndex(
+      ({ words, index }) =>
+        index === 0 ||
+        [1, 2].some((distance) => distance <= index && words[index - distance] === heardWords[heardIndex - distance]),
+    );
+    if (echoIndex < 0) return true;
+    spokenStops.splice(echoIndex, 1);
+  }
+  return false;
+}
+
+/** Reports whether heardText only repeats the end of spokenSentences. */
+export function isEcho(heardText: string, spokenSentences: string[]): boolean {
+  const heardWords = splitWords(heardText);
+  const spokenText = splitWords(spokenSentences.join(' ')).join(' ');
+  return heardWords.length >= MIN_ECHO_WORD_COUNT && spokenText.endsWith(heardWords.join(' '));
+}

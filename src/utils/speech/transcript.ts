@@ -1,0 +1,27 @@
+export interface Transcript {
+  finalText: string;
+  /** Follows finalText. The recognizer can still revise it. */
+  interimText: string;
+}
+
+export const EMPTY_TRANSCRIPT: Transcript = { finalText: '', interimText: '' };
+
+const NEEDS_NO_SPACE_AFTER = /(?:^|[\s\u3000-\u9FFF\uFF00-\uFFEF])$/;
+
+/** Joins two pieces of speech, with a space unless `first` ends in whitespace or in Chinese or Japanese. */
+export function joinSpeech(first: string, second: string): string {
+  return second === '' || NEEDS_NO_SPACE_AFTER.test(first) ? first + second : `${first} ${second}`;
+}
+
+export function getTranscriptText({ finalText, interimText }: Transcript): string {
+  return joinSpeech(finalText, interimText);
+}
+
+/** Returns the part of `transcript` from startIndex, an index into its joined text. */
+export function sliceTranscript(transcript: Transcript, startIndex: number): Transcript {
+  const interimIndex = Math.max(startIndex, transcript.finalText.length);
+  return {
+    finalText: transcript.finalText.slice(startIndex),
+    interimText: getTranscriptText(transcript).slice(interimIndex).trim(),
+  };
+}

@@ -1,0 +1,237 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { NO_SPEECH_TIMEOUT_MS, SILENCE_TIMEOUT_MS } from '@/constants/voice';
+
+import { ErrorResponse, FakeEventStream } from './support/fake-api';
+import { createApi, renderApp } from './support/render-app';
+import { CONVERSATION_ID, createConversation, createTurn, SETTINGS } from './support/sample-data';
+import { createFakeRecognizer, type FakeRecognizerOptions } from '../dev/services/fake-recognizer';
+import { createFakeSynthesizer } from '../dev/services/fake-synthesizer';
+
+const THREAD_URL = `/chat/${CONVERSATION_ID}`;
+
+interface VoiceOptions extends FakeRecognizerOptions {
+  initialUrl?: string;
+  wakeWordEnabled?: boolean;
+  hasBackgroundService?: boolean;
+}
+
+async function renderVoice(options: VoiceOptions = {}) {
+  const { initialUrl = '/hands-free?listen=1', wakeWordEnabled = false, hasBackgroundService = false } = options;
+  jest.mocked(AppState.addEventListener).mockClear();
+  const [reply, prompt] = createTurn({ text: 'Question' }, { status: 'streaming' });
+  const stream = new FakeEventStream().send('start', { id: reply.id, messages: [prompt, reply] });
+  const messages = createTurn({ text: 'Hi' }, { text: '**Hello** there.' });
+  const api = createApi()
+    .on('GET /settings', () => ({ ...SETTINGS, wakeWordEnabled }))
+    .on('GET /conversations/*/messages', () => ({ items: messages, conversation: createConversation() }))
+    .on('POST /chat', () => stream);
+  const recognizer = createFakeRecognizer(options);
+  const synthesizer = createFakeSynthesizer();
+  const backgroundListening = { start: async () => hasBackgroundService, stop: jest.fn(async () => undefined) };
+  const app = await renderApp({ initialUrl, api, services: { recognizer, synthesizer, backgroundListening } });
+  await advanceTime(100);
+
+  return {
+    ...app,
+    recognizer,
+    synthesizer,
+    listSpokenTexts: () => synthesizer.utterances.map(({ text }) => text),
+    emitResult: (text: string) => act(async () => recognizer.emitResult(text)),
+    async sendCommand(text: string) {
+      act(() => recognizer.emitResult(text));
+      await advanceTime(SILENCE_TIMEOUT_MS + 50);
+    },
+    async sendDelta(text: string) {
+      stream.send('delta', { text });
+      await advanceTime(100);
+    },
+    async completeReply(text: string) {
+      stream.send('done', { message: { ...reply, status: 'done', text }, creditBalance: 49 }).close();
+      await advanceTime(1000);
+    },
+  };
+}
+
+function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function changeAppState(status: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([name, listener]) => name === 'change' && listener(status)));
+}
+
+describe('hands-free', () => {
+  it('counts the silence from the last change of the transcript', async () => {
+    const { api, emitResult, sendCommand } = await renderVoice();
+
+    await emitResult('How long');
+    await advanceTime(SILENCE_TIMEOUT_MS - 100);
+    await sendCommand('do carrots take');
+
+    expect(api.listRequests('POST /chat').map(({ body }) => body)).toEqual([
+      expect.objectContaining({ text: 'How long do carrots take', modelId: 'swift', isSpoken: true }),
+    ]);
+  });
+
+  it('speaks the first sentence while the reply streams', async () => {
+    const { sendCommand, sendDelta, listSpokenTexts } = await renderVoice();
+    await sendCommand('Question');
+
+    await sendDelta('About **forty** minutes. Turn');
+
+    expect(listSpokenTexts()).toEqual(['About forty minutes.']);
+  });
+
+  it('stops the speech and the reply on a tap', async () => {
+    const { api, synthesizer, sendCommand, sendDelta } = await renderVoice();
+    await sendCommand('Question');
+    await sendDelta('About forty minutes. Turn');
+
+    await pressButton('Interrupt');
+
+    expect([synthesizer.isSpeaking, api.listRequests('POST /messages/*/stop').length]).toEqual([false, 1]);
+  });
+
+  it('returns to idle when no follow-up comes', async () => {
+    const { sendCommand, completeReply } = await renderVoice();
+    await sendCommand('Question');
+    await completeReply('Yes.');
+    expect(screen.getByText('Anything else?')).toBeOnTheScreen();
+
+    await advanceTime(NO_SPEECH_TIMEOUT_MS);
+
+    expect(screen.getByText('Ready')).toBeOnTheScreen();
+  });
+
+  it('speaks the reason when credits are insufficient', async () => {
+    const { api, sendCommand, listSpokenTexts } = await renderVoice();
+    api.on('POST /chat', () => new ErrorResponse(402, 'insufficient_credits'));
+
+    await sendCommand('Question');
+
+    expect(listSpokenTexts()).toEqual(['You don’t have enough credits.']);
+  });
+
+  it('speaks the reason when offline', async () => {
+    const { api, sendCommand, listSpokenTexts } = await renderVoice();
+    api.isReachable = false;
+
+    await sendCommand('Question');
+
+    expect(listSpokenTexts()).toEqual([expect.stringContaining('Can’t reach Medley')]);
+  });
+
+  it('closes the microphone on mute', async () => {
+    const { recognizer } = await renderVoice();
+
+    await pressButton('Mute');
+
+    expect(recognizer.activeMode).toBeUndefined();
+  });
+
+  it.each([true, false])('in the background, listens if and only if the service runs (%s)', async (isRunning) => {
+    const { recognizer } = await renderVoice({ hasBackgroundService: isRunning });
+
+    await changeAppState('background');
+
+    expect(recognizer.activeMode !== undefined).toBe(isRunning);
+  });
+
+  it('stops the background service on close', async () => {
+    const { services } = await renderVoice({ hasBackgroundService: true });
+
+    await pressButton('Close');
+
+    expect(services.backgroundListening.stop).toHaveBeenCalled();
+  });
+
+  it('links to the settings without the permission', async () => {
+    const { services } = await renderVoice({ permission: 'denied' });
+
+    await pressButton('Open settings');
+
+    expect(services.system.openAppSettings).toHaveBeenCalled();
+  });
+
+  it('listens once the permission is granted', async () => {
+    await renderVoice({ permission: 'undetermined' });
+
+    await pressButton('Allow microphone');
+
+    expect(await screen.findByText('Listening')).toBeOnTheScreen();
+  });
+});
+
+describe('without on-device recognition', () => {
+  it('never waits for the wake phrase', async () => {
+    const { recognizer } = await renderVoice({ support: 'vendor', wakeWordEnabled: true, initialUrl: '/hands-free' });
+
+    expect(recognizer.activeMode).toBeUndefined();
+  });
+
+  it('opens the microphone only after the notice, and for one utterance', async () => {
+    const { recognizer, sendCommand, completeReply } = await renderVoice({ support: 'vendor' });
+    const openStates = [!!recognizer.activeMode];
+
+    await pressButton('Continue');
+    openStates.push(!!recognizer.activeMode);
+    await sendCommand('Question');
+    openStates.push(!!recognizer.activeMode);
+    await completeReply('Yes.');
+
+    expect([...openStates, !!recognizer.activeMode]).toEqual([false, true, false, false]);
+  });
+});
+
+describe('outside the hands-free screen', () => {
+  it('keeps the microphone closed while the wake phrase is off', async () => {
+    const { recognizer } = await renderVoice({ initialUrl: '/' });
+
+    expect(recognizer.activeMode).toBeUndefined();
+  });
+
+  it('pauses the wake phrase during a dictation', async () => {
+    const { emitResult, getPathname } = await renderVoice({ initialUrl: THREAD_URL, wakeWordEnabled: true });
+    await pressButton('Dictate');
+
+    await emitResult('Hey Medley');
+
+    expect(getPathname()).toBe(THREAD_URL);
+  });
+
+  it('resumes the wake phrase after a dictation', async () => {
+    const { emitResult, getPathname } = await renderVoice({ initialUrl: THREAD_URL, wakeWordEnabled: true });
+    await pressButton('Dictate');
+    await pressButton('Stop dictating');
+
+    await emitResult('Hey Medley');
+
+    expect(getPathname()).toBe('/hands-free');
+  });
+
+  it('ends a dictation when the user types', async () => {
+    const { emitResult } = await renderVoice({ initialUrl: THREAD_URL });
+    await pressButton('Dictate');
+
+    fireEvent.changeText(screen.getByLabelText('Ask anything'), 'Typed');
+    await emitResult('spoken');
+
+    expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue('Typed');
+  });
+
+  it('speaks a reply without its markup', async () => {
+    const { listSpokenTexts } = await renderVoice({ initialUrl: THREAD_URL });
+
+    await pressButton('Speak');
+
+    expect(listSpokenTexts()).toEqual(['Hello there.']);
+  });
+});

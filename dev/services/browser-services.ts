@@ -12,6 +12,7 @@ import { browserFiles } from './browser-files';
 import { browserMediaFiles } from './browser-media-files';
 import { browserSecureStorage } from './browser-secure-storage';
 import { browserSystem } from './browser-system';
+import { createBrowserVoiceServices } from './browser-voice';
 import { createFakeBilling } from './fake-billing';
 
 /** The services of the browser preview. */
@@ -28,6 +29,7 @@ export function createBrowserServices(): Services {
     photoPicker,
     documentPicker,
     camera,
+    ...createBrowserVoiceServices(),
     system: browserSystem,
   };
 }

@@ -10,6 +10,9 @@ import { photoPicker } from './photo-picker';
 import { playback } from './playback';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
+import { deviceBackgroundListening } from './speech/background-listening';
+import { createDeviceRecognizer } from './speech/device-recognizer';
+import { createDeviceSynthesizer } from './speech/synthesizer';
 import { deviceSystem } from './system';
 
 /** The services of a phone or tablet. */
@@ -26,6 +29,9 @@ export function createDeviceServices(): Services {
     photoPicker,
     documentPicker,
     camera,
+    recognizer: createDeviceRecognizer(),
+    synthesizer: createDeviceSynthesizer(),
+    backgroundListening: deviceBackgroundListening,
     system: deviceSystem,
   };
 }

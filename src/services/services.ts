@@ -9,6 +9,9 @@ import type { MediaFiles } from './media-files';
 import type { PhotoPicker } from './photo-picker';
 import type { Playback } from './playback';
 import type { SecureStorage } from './secure-storage';
+import type { BackgroundListening } from './speech/background-listening';
+import type { Recognizer } from './speech/recognizer';
+import type { Synthesizer } from './speech/synthesizer';
 import type { System } from './system';
 
 /** Everything that an entry point or a test passes to the app. */
@@ -24,5 +27,8 @@ export interface Services {
   photoPicker: PhotoPicker;
   documentPicker: DocumentPicker;
   camera: Camera;
+  recognizer: Recognizer;
+  synthesizer: Synthesizer;
+  backgroundListening: BackgroundListening;
   system: System;
 }

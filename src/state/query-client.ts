@@ -9,7 +9,7 @@ import { getFailureCode } from '@/services/api/failure';
 const MAX_CACHE_LENGTH = 650_000;
 const MAX_PERSISTED_PAGES = 3;
 const STALE_TIME_MS = 10_000;
-const ESSENTIAL_QUERY_KEYS: unknown[] = ['account', 'settings', 'models', 'conversations', 'library'];
+const ESSENTIAL_QUERY_KEYS: unknown[] = ['account', 'settings', 'models', 'voices', 'conversations', 'library'];
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 

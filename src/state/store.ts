@@ -12,6 +12,7 @@ import { streamsSlice } from './chat/streams';
 import { creationSlice } from './create/slice';
 import { sessionSlice } from './session';
 import { omitLongToolInput, toolsSlice } from './tools/slice';
+import { voiceConsentSlice, voiceSlice } from './voice/slice';
 
 export interface ThunkDependencies {
   services: Services;
@@ -26,10 +27,12 @@ const rootReducer = combineReducers({
   streams: streamsSlice.reducer,
   tools: toolsSlice.reducer,
   creation: creationSlice.reducer,
+  voice: voiceSlice.reducer,
+  voiceConsent: voiceConsentSlice.reducer,
 });
 
 /** The slices that survive a restart. The session has its own, secure storage. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['appearance', 'drafts', 'creation', 'tools'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['appearance', 'drafts', 'creation', 'tools', 'voiceConsent'];
 
 export function createStore(dependencies: ThunkDependencies) {
   const persistConfig = {

@@ -4,6 +4,8 @@ import type { SecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
 
 import { createFakeMediaServices } from './fake-media-services';
+import { createFakeRecognizer } from '../../dev/services/fake-recognizer';
+import { createFakeSynthesizer } from '../../dev/services/fake-synthesizer';
 
 function createSecureStorage(): SecureStorage {
   const values = new Map<string, string>();
@@ -29,6 +31,9 @@ export function createFakeServices(transport: HttpTransport): Services {
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' as const })) },
     documentPicker: { pickDocument: jest.fn(async () => undefined) },
     camera: { requestPermission: jest.fn(async () => false), Viewfinder: () => null },
+    recognizer: createFakeRecognizer(),
+    synthesizer: createFakeSynthesizer(),
+    backgroundListening: { start: jest.fn(async () => false), stop: jest.fn(async () => undefined) },
     system: {
       deviceName: 'Test phone',
       setColorScheme: jest.fn(),

@@ -39,6 +39,7 @@ export function createApi(userOverrides: Partial<User> = {}): FakeApi {
     .on('GET /account', () => user)
     .on('GET /settings', () => SETTINGS)
     .on('GET /models', () => ({ items: MODELS }))
+    .on('GET /voices', () => ({ items: [] }))
     .on('GET /conversations', () => ({ items: [] }));
 }
 

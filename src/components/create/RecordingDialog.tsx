@@ -9,6 +9,7 @@ import { MAX_SAMPLE_SECONDS } from '@/constants/media';
 import { useElapsedSeconds } from '@/hooks/create/use-elapsed-seconds';
 import { useFeedback } from '@/hooks/use-feedback';
 import { useServices } from '@/hooks/use-services';
+import { useHoldMicrophone } from '@/hooks/voice/use-microphone';
 import type { RecorderHandle } from '@/services/audio-samples';
 import type { LocalFile } from '@/services/files';
 import { formatDuration } from '@/utils/media';
@@ -30,6 +31,7 @@ export function RecordingDialog({ onRecorded, onClose }: RecordingDialogProps) {
   const [isBusy, setIsBusy] = useState(false);
   const elapsedSeconds = useElapsedSeconds(startTime);
   const isRecording = startTime !== undefined;
+  useHoldMicrophone();
 
   function showRecordingFailure() {
     showSnackbar({ message: t('create.sample.recordingFailed') });

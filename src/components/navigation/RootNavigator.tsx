@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
+import { PendingHandsFreeLink } from '@/components/voice/PendingHandsFreeLink';
 import { useAppSelector } from '@/hooks/use-store';
 import { useAppTheme } from '@/hooks/use-theme';
 import { selectIsSignedIn } from '@/state/session';
@@ -20,6 +21,7 @@ export function RootNavigator() {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
+      <PendingHandsFreeLink />
     </ThemeProvider>
   );
 }

@@ -2,6 +2,7 @@ import { usePrefetchQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
 import { JobWatcher } from '@/components/create/JobWatcher';
+import { VoiceHost } from '@/components/voice/VoiceHost';
 import { useReceiptDelivery } from '@/hooks/store/use-purchases';
 import { modelsQuery, settingsQuery } from '@/state/queries';
 
@@ -11,9 +12,9 @@ export function SignedInNavigator() {
   usePrefetchQuery(settingsQuery);
   useReceiptDelivery();
   return (
-    <>
+    <VoiceHost>
       <Stack screenOptions={{ headerShown: false }} />
       <JobWatcher />
-    </>
+    </VoiceHost>
   );
 }

@@ -6,6 +6,7 @@ import { TabHeader } from '@/components/common/Header';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen, ScrollContent } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { VoiceSection } from '@/components/voice/VoiceSettings';
 import { useAccount } from '@/hooks/use-account';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAppearance } from '@/state/appearance';
@@ -24,6 +25,7 @@ export function SettingsScreen() {
       <ScrollContent>
         <ProfileCard user={user} />
         <AssistantSection />
+        <VoiceSection />
 
         <SectionLabel>{t('settings.sections.app')}</SectionLabel>
         <RowCard>

@@ -1,4 +1,5 @@
 import type { QueryKey } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,10 +18,12 @@ interface ResultHeaderProps {
   creditsCharged: number;
   queryKey: QueryKey;
   deleteResult: () => Promise<unknown>;
+  /** Further actions, before Delete. */
+  children?: ReactNode;
 }
 
 /** The header of a saved result, with its cost and Delete. */
-export function ResultHeader({ title, creditsCharged, queryKey, deleteResult }: ResultHeaderProps) {
+export function ResultHeader({ title, creditsCharged, queryKey, deleteResult, children }: ResultHeaderProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const deletion = useDeleteResult({ queryKey, sendRequest: deleteResult, onDeleted: navigateBack });
@@ -29,6 +32,7 @@ export function ResultHeader({ title, creditsCharged, queryKey, deleteResult }: 
       <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
         {t('common.credits', { count: creditsCharged })}
       </AppText>
+      {children}
       <IconButton
         icon="trash-can-outline"
         label={t('common.delete')}

@@ -97,6 +97,7 @@ export function useResultActions(run: ToolRun, { segments, rejectedIndexes }: Re
   });
 
   return {
+    resultText: formatResult(),
     copyResult: () => void copyText(formatResult()),
     shareResult,
     continueInChat: () => continuation.mutate(),

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { CharacterCounter } from '@/components/common/CharacterCounter';
 import { IconButton } from '@/components/common/IconButton';
 import { PlainInput } from '@/components/common/TextField';
+import { MicrophoneButton } from '@/components/voice/VoiceButtons';
 import { MAX_PROMPT_LENGTH } from '@/constants/limits';
 import { radius, spacing } from '@/constants/tokens';
 import { useComposer } from '@/hooks/chat/use-composer';
@@ -82,6 +83,7 @@ export function Composer({ conversationId, model, messages }: ComposerProps) {
             </>
           )}
           <View style={styles.spacer} />
+          <MicrophoneButton conversationId={conversationId} modelId={model?.id} />
           {composer.isStreaming ? (
             <IconButton
               icon="stop"

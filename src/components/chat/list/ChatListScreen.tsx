@@ -11,6 +11,7 @@ import { TabHeader } from '@/components/common/Header';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
+import { HandsFreeButton } from '@/components/voice/VoiceButtons';
 import { radius, spacing } from '@/constants/tokens';
 import { useStartChat } from '@/hooks/chat/use-start-chat';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -42,6 +43,7 @@ export function ChatListScreen() {
 
   const header = (
     <TabHeader title={t('chat.list.title')}>
+      <HandsFreeButton />
       <CreditBalance />
     </TabHeader>
   );

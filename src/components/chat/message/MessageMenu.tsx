@@ -12,6 +12,7 @@ import { useCopyText } from '@/hooks/use-copy-text';
 import { useModels } from '@/hooks/use-models';
 import { useIsOnline } from '@/hooks/use-online';
 import { useServices } from '@/hooks/use-services';
+import { useReadAloud } from '@/hooks/voice/use-read-aloud';
 import type { Message, ModelInfo } from '@/services/api/generated';
 import { convertToPlainText } from '@/utils/markdown/plain-text';
 
@@ -84,9 +85,11 @@ function useTextActions(text: string, onSelectText: () => void): SheetAction[] {
   const { t } = useTranslation();
   const { system } = useServices();
   const copyText = useCopyText();
+  const reading = useReadAloud({ markdown: text });
   if (text === '') return [];
   return [
     { title: t('common.copy'), icon: 'content-copy', tint: 'blue', onPress: () => void copyText(text) },
+    { title: reading.label, icon: reading.icon, tint: 'pink', onPress: reading.toggleReading },
     {
       title: t('chat.message.selectText'),
       icon: 'cursor-text',

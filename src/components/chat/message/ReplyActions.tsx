@@ -8,11 +8,11 @@ import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
+import { SpeakButton } from '@/components/voice/VoiceButtons';
 import { sizes, spacing } from '@/constants/tokens';
 import { useReplyRequests } from '@/hooks/chat/use-message-actions';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useIsOnline } from '@/hooks/use-online';
-import { useServices } from '@/hooks/use-services';
 import type { Message, ModelInfo } from '@/services/api/generated';
 
 import { VersionSwitcher } from './VersionSwitcher';
@@ -25,7 +25,6 @@ interface ReplyActionsProps {
 
 export function ReplyActions({ message, model, onOpenMenu }: ReplyActionsProps) {
   const { t } = useTranslation();
-  const { system } = useServices();
   const copyText = useCopyText();
   const isOnline = useIsOnline();
   const { regenerateWith } = useReplyRequests(message);
@@ -48,14 +47,7 @@ export function ReplyActions({ message, model, onOpenMenu }: ReplyActionsProps) 
         isDisabled={!isOnline || !model}
         onPress={() => model && regenerateWith(model)}
       />
-      {!hasVersions && (
-        <IconButton
-          icon="share-variant-outline"
-          size={size}
-          label={t('common.share')}
-          onPress={() => void system.shareText(message.text)}
-        />
-      )}
+      {!hasVersions && <SpeakButton markdown={message.text} size={size} />}
       <IconButton icon="dots-horizontal" size={size} label={t('chat.message.options')} onPress={onOpenMenu} />
       <VersionSwitcher message={message} />
       <Touchable onPress={() => setIsCostOpen(true)} style={styles.cost}>

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { StackHeader } from '@/components/common/Header';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen, ScrollContent } from '@/components/common/Screen';
+import { SpeakButton } from '@/components/voice/VoiceButtons';
 import { useStartChat } from '@/hooks/chat/use-start-chat';
 import { deletePhotoAnalysis, type PhotoAnalysis } from '@/services/api/generated';
 import { createAnalysisQuery } from '@/state/tools/queries';
@@ -44,7 +45,9 @@ export function AnalysisScreen() {
           creditsCharged={analysis.creditsCharged}
           queryKey={createAnalysisQuery(id).queryKey}
           deleteResult={() => deletePhotoAnalysis({ path: { id } })}
-        />
+        >
+          <SpeakButton markdown={analysis.summary} />
+        </ResultHeader>
       }
       footer={<Button icon="feather" label={t('tools.analysis.write')} onPress={() => writeAboutPhoto(analysis)} />}
     >

@@ -6,7 +6,9 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { navigateBack } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen, ScrollContent } from '@/components/common/Screen';
+import { SpeakButton } from '@/components/voice/VoiceButtons';
 import { radius, spacing } from '@/constants/tokens';
+import { LANGUAGE_CODES } from '@/constants/voice';
 import { useResultActions, useReview, type Review } from '@/hooks/tools/use-result';
 import { useIsOnline } from '@/hooks/use-online';
 import { createStyles } from '@/hooks/use-theme';
@@ -89,6 +91,13 @@ function ResultActions({ run, review }: ResultProps) {
           label={t('common.share')}
           color="onSurface"
           onPress={actions.shareResult}
+        />
+      </View>
+      <View style={styles.outline}>
+        <SpeakButton
+          markdown={actions.resultText}
+          language={LANGUAGE_CODES[run.targetLanguage ?? '']}
+          color="onSurface"
         />
       </View>
       <Button

@@ -51,6 +51,7 @@ func createSchemaURL(t testing.TB) string {
 	query := schemaURL.Query()
 	query.Set("search_path", schemaName)
 	query.Set("synchronous_commit", "off")
+	query.Set("pool_max_conns", "4")
 	schemaURL.RawQuery = query.Encode()
 
 	pool, err := postgres.Open(t.Context(), schemaURL.String())

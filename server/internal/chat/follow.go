@@ -17,7 +17,7 @@ import (
 
 const (
 	// coalesceInterval is the least time between two deltas. The first is sent at once.
-	coalesceInterval = 60 * time.Millisecond
+	coalesceInterval = 100 * time.Millisecond
 	pollInterval     = 250 * time.Millisecond
 )
 

@@ -85,7 +85,7 @@ func (c *Client) Stream(ctx context.Context, model catalog.Model, request catalo
 			metrics.FirstDeltaSeconds.WithLabelValues(model.ID).Observe(time.Since(startedAt).Seconds())
 		}
 		deltaTimer.Reset(c.timeouts.Idle)
-		delta = catalog.Delta{Text: removeNUL(delta.Text), Reasoning: removeNUL(delta.Reasoning)}
+		delta = catalog.Delta{Text: sanitizeText(delta.Text), Reasoning: sanitizeText(delta.Reasoning)}
 		text.WriteString(delta.Text)
 		reasoning.WriteString(delta.Reasoning)
 		emit(delta)
@@ -143,7 +143,7 @@ func (c *Client) waitForRetry(ctx context.Context, err error, attempt int) bool 
 
 func convertError(callCtx context.Context, model catalog.Model, err error) error {
 	if refusal, ok := errors.AsType[*catalog.RefusalError](err); ok {
-		return apperror.New(api.ErrorCodeProviderRefusal, "%s", removeNUL(refusal.Reason))
+		return apperror.New(api.ErrorCodeProviderRefusal, "%s", sanitizeText(refusal.Reason))
 	}
 	if errors.Is(context.Cause(callCtx), errTimeout) {
 		slog.Warn("model call timed out", "modelId", model.ID)
@@ -160,13 +160,13 @@ func filterSources(sources []api.Source) []api.Source {
 		parsedURL, err := url.Parse(source.URL)
 		isWebURL := err == nil && (parsedURL.Scheme == "https" || parsedURL.Scheme == "http")
 		if isWebURL && !slices.ContainsFunc(kept, func(other api.Source) bool { return other.URL == source.URL }) {
-			kept = append(kept, api.Source{URL: source.URL, Title: removeNUL(source.Title)})
+			kept = append(kept, api.Source{URL: source.URL, Title: sanitizeText(source.Title)})
 		}
 	}
 	return kept
 }
 
-// removeNUL drops the one character that PostgreSQL cannot store in text.
-func removeNUL(text string) string {
-	return strings.ReplaceAll(text, "\x00", "")
+// sanitizeText removes what PostgreSQL cannot store in text: U+0000 and invalid UTF-8.
+func sanitizeText(text string) string {
+	return strings.ToValidUTF8(strings.ReplaceAll(text, "\x00", ""), "\uFFFD")
 }

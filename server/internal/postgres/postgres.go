@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/golang-migrate/migrate/v4"
@@ -26,7 +27,11 @@ const (
 	InvalidCatalogName       = "3D000"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// defaultPoolSize exceeds pgx's one connection per core, because a commit waits for the disk.
+	defaultPoolSize = 12
+)
 
 // Querier is a pool or a transaction.
 type Querier interface {
@@ -40,6 +45,9 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultPoolSize
 	}
 	config.ConnConfig.ConnectTimeout = connectTimeout
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {

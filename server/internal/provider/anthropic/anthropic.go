@@ -77,7 +77,7 @@ func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request c
 
 // buildParams sends no temperature, which the SDK's API version rejects for every model.
 func buildParams(model catalog.Model, request catalog.ChatRequest) sdk.MessageNewParams {
-	params := sdk.MessageNewParams{Model: sdk.Model(model.ProviderModel), MaxTokens: int64(request.MaxOutputTokens)}
+	params := sdk.MessageNewParams{Model: model.ProviderModel, MaxTokens: int64(request.MaxOutputTokens)}
 	if request.SystemPrompt != "" {
 		params.System = []sdk.TextBlockParam{{Text: request.SystemPrompt}}
 	}

@@ -8,7 +8,6 @@ import (
 
 	sdk "github.com/openai/openai-go/v3"
 	"github.com/openai/openai-go/v3/option"
-	"github.com/openai/openai-go/v3/packages/ssestream"
 
 	"medley/server/internal/catalog"
 )
@@ -31,9 +30,6 @@ func NewAdapter(baseURL, apiKey string, httpClient *http.Client) *Adapter {
 
 // convertError removes the provider's message from an SDK error and classifies the failure.
 func convertError(err error) error {
-	if _, ok := errors.AsType[*ssestream.StreamError](err); ok {
-		return errors.New("provider sent an error event")
-	}
 	apiError, ok := errors.AsType[*sdk.Error](err)
 	if !ok {
 		return err

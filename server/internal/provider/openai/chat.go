@@ -1,40 +1,22 @@
 package openai
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"encoding/base64"
+	"errors"
 	"fmt"
 	"net/http"
-	"strings"
 
 	sdk "github.com/openai/openai-go/v3"
 	"github.com/openai/openai-go/v3/option"
 	"github.com/openai/openai-go/v3/packages/ssestream"
+	"github.com/tidwall/gjson"
 
 	"medley/server/api"
 	"medley/server/internal/catalog"
 )
-
-// chatChunk replaces the SDK's chunk type, which lacks the reasoning and annotation fields.
-type chatChunk struct {
-	Choices []struct {
-		Delta struct {
-			Content          string `json:"content"`
-			Refusal          string `json:"refusal"`
-			Reasoning        string `json:"reasoning"`
-			ReasoningContent string `json:"reasoning_content"`
-			Annotations      []struct {
-				URLCitation api.Source `json:"url_citation"`
-			} `json:"annotations"`
-		} `json:"delta"`
-		FinishReason string `json:"finish_reason"`
-	} `json:"choices"`
-	Usage *struct {
-		PromptTokens     int `json:"prompt_tokens"`
-		CompletionTokens int `json:"completion_tokens"`
-	} `json:"usage"`
-}
 
 // SupportsSearch implements catalog.ChatAdapter. A search model needs no request option.
 func (a *Adapter) SupportsSearch() bool { return true }
@@ -43,33 +25,25 @@ func (a *Adapter) SupportsSearch() bool { return true }
 func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request catalog.ChatRequest, emit func(catalog.Delta)) (catalog.ChatResult, error) {
 	var response *http.Response
 	err := a.client.Post(ctx, "chat/completions", buildChatParams(model, request), &response, option.WithJSONSet("stream", true))
-	stream := ssestream.NewStream[chatChunk](ssestream.NewDecoder(response), err)
-	defer stream.Close()
+	if err != nil {
+		return catalog.ChatResult{}, convertError(err)
+	}
+	events := ssestream.NewDecoder(response)
+	defer events.Close()
 
-	var result catalog.ChatResult
-	var refusal strings.Builder
-	var finishReason string
-	for stream.Next() {
-		chunk := stream.Current()
-		if chunk.Usage != nil {
-			result.Usage = catalog.Usage{InputTokens: chunk.Usage.PromptTokens, OutputTokens: chunk.Usage.CompletionTokens}
-		}
-		for _, choice := range chunk.Choices {
-			delta := choice.Delta
-			emit(catalog.Delta{Text: delta.Content, Reasoning: cmp.Or(delta.Reasoning, delta.ReasoningContent)})
-			refusal.WriteString(delta.Refusal)
-			for _, annotation := range delta.Annotations {
-				result.Sources = append(result.Sources, annotation.URLCitation)
-			}
-			finishReason = cmp.Or(choice.FinishReason, finishReason)
-		}
+	var stream chatStream
+	for !stream.hasErrorEvent && events.Next() && !bytes.HasPrefix(events.Event().Data, []byte("[DONE]")) {
+		emit(stream.readChunk(gjson.ParseBytes(events.Event().Data)))
 	}
 
+	result, finishReason := stream.result, stream.finishReason
 	switch {
-	case stream.Err() != nil:
-		return result, convertError(stream.Err())
-	case refusal.Len() > 0 || finishReason == "content_filter":
-		return result, &catalog.RefusalError{Reason: refusal.String()}
+	case events.Err() != nil:
+		return result, events.Err()
+	case stream.hasErrorEvent:
+		return result, errors.New("provider sent an error event")
+	case stream.refusal != "" || finishReason == "content_filter":
+		return result, &catalog.RefusalError{Reason: stream.refusal}
 	case finishReason == "":
 		return result, catalog.ErrNoFinishSignal
 	case finishReason != "stop" && finishReason != "length":
@@ -77,6 +51,50 @@ func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request c
 	}
 	result.IsTruncated = finishReason == "length"
 	return result, nil
+}
+
+// chatStream collects what the chunks of one response say besides their deltas. It reads them with
+// gjson, because the SDK's chunk type lacks reasoning and annotations and is slow to decode.
+type chatStream struct {
+	result        catalog.ChatResult
+	refusal       string
+	finishReason  string
+	hasErrorEvent bool
+}
+
+func (s *chatStream) readChunk(chunk gjson.Result) (delta catalog.Delta) {
+	for key, value := range chunk.ForEach {
+		switch key.Str {
+		case "error":
+			s.hasErrorEvent = value.Type != gjson.Null
+		case "usage":
+			if value.IsObject() {
+				s.result.Usage = catalog.Usage{InputTokens: int(value.Get("prompt_tokens").Int()), OutputTokens: int(value.Get("completion_tokens").Int())}
+			}
+		case "choices":
+			s.finishReason = cmp.Or(value.Get("0.finish_reason").Str, s.finishReason)
+			delta = s.readDelta(value.Get("0.delta"))
+		}
+	}
+	return delta
+}
+
+func (s *chatStream) readDelta(fields gjson.Result) (delta catalog.Delta) {
+	for key, value := range fields.ForEach {
+		switch key.Str {
+		case "content":
+			delta.Text = value.Str
+		case "reasoning", "reasoning_content":
+			delta.Reasoning = cmp.Or(delta.Reasoning, value.Str)
+		case "refusal":
+			s.refusal += value.Str
+		case "annotations":
+			for _, citation := range value.Get("#.url_citation").Array() {
+				s.result.Sources = append(s.result.Sources, api.Source{URL: citation.Get("url").Str, Title: citation.Get("title").Str})
+			}
+		}
+	}
+	return delta
 }
 
 func buildChatParams(model catalog.Model, request catalog.ChatRequest) sdk.ChatCompletionNewParams {

@@ -104,6 +104,7 @@ func buildEnding(run *execution, result output, runErr error) (api.ToolRun, cred
 }
 
 // endRun writes ending and its charge. It changes nothing if the run has already ended.
+// A failed run drops its input, because the Library does not list it for deletion.
 func (s *Service) endRun(ctx context.Context, userID uuid.UUID, ending api.ToolRun, charge credit.Charge) error {
 	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		wallet, err := s.Credits.LockWallet(ctx, tx, userID)
@@ -117,7 +118,8 @@ func (s *Service) endRun(ctx context.Context, userID uuid.UUID, ending api.ToolR
 		_, err = tx.Exec(ctx, `
 			UPDATE tool_runs
 			SET status = $2, output_text = $3, quotes = $4, error_code = $5, refusal_reason = $6,
-			    completed_count = $7, total_count = $8, credits_charged = $9
+			    completed_count = $7, total_count = $8, credits_charged = $9,
+			    input_text = CASE WHEN $2 = 'failed' THEN '' ELSE input_text END
 			WHERE id = $1 AND status = 'running'`,
 			ending.ID, ending.Status, ending.OutputText, append([]api.Quote{}, ending.Quotes...), ending.ErrorCode,
 			ending.RefusalReason, ending.Progress.CompletedCount, ending.Progress.TotalCount, chargedCredits)

@@ -14,7 +14,7 @@ const THREAD_URL = `/chat/${CONVERSATION_ID}`;
 interface VoiceOptions extends FakeRecognizerOptions {
   initialUrl?: string;
   wakeWordEnabled?: boolean;
-  hasBackgroundService?: boolean;
+  hasBackgroundService?: boolean | Promise<boolean>;
 }
 
 async function renderVoice(options: VoiceOptions = {}) {
@@ -143,6 +143,15 @@ describe('hands-free', () => {
     await changeAppState('background');
 
     expect(recognizer.activeMode !== undefined).toBe(isRunning);
+  });
+
+  it('keeps listening through the permission prompt of the background service', async () => {
+    await renderVoice({ hasBackgroundService: new Promise(() => undefined) });
+
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect(screen.getByText('Listening')).toBeOnTheScreen();
   });
 
   it('stops the background service on close', async () => {

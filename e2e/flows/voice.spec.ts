@@ -60,7 +60,7 @@ test('“stop” interrupts the speech', async ({ page, guest: _guest }) => {
 test('the widget’s link survives the sign-in', async ({ page }) => {
   await page.goto('/hands-free?listen=1');
 
-  await pressButton(page, /guest/);
+  await pressButton(page, 'Continue without an account');
 
   await expectPhase(page, 'Listening');
 });

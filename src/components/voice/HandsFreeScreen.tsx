@@ -29,7 +29,7 @@ export function HandsFreeScreen() {
   const { accent, textScale } = useAppSelector(selectAppearance);
   const session = useHandsFree();
   const isFocused = useIsFocused();
-  const { access } = session;
+  const { access, mode } = session;
 
   const header = (
     <View style={styles.header}>
@@ -49,9 +49,9 @@ export function HandsFreeScreen() {
   return (
     <ThemeProvider theme={createTheme('dark', accent, textScale)}>
       {isFocused && <ScreenEffects />}
-      <Screen header={header} backdrop={<Glow />}>
-        {access?.permission === 'granted' && access.mode ? (
-          <HandsFreeStage session={session} isOnDevice={access.mode.isOnDevice} />
+      <Screen header={header} backdrop={<Glow centerY={access && !mode ? '0%' : '42%'} />}>
+        {mode ? (
+          <HandsFreeStage session={session} isOnDevice={mode.isOnDevice} />
         ) : (
           access && <AccessExplainer access={access} />
         )}
@@ -65,12 +65,12 @@ function ScreenEffects() {
   return <StatusBar style="light" />;
 }
 
-function Glow() {
+function Glow({ centerY }: { centerY: string }) {
   const { colors, gradient } = useAppTheme();
   return (
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
-        <RadialGradient id="glow" cx="50%" cy="42%" r="62%">
+        <RadialGradient id="glow" cx="50%" cy={centerY} r="62%">
           <Stop offset={0} stopColor={gradient[1]} stopOpacity={0.72} />
           <Stop offset={0.55} stopColor={gradient[1]} stopOpacity={0.32} />
           <Stop offset={1} stopColor={gradient[1]} stopOpacity={0.1} />

@@ -17,6 +17,7 @@ import { getTranscriptText } from '@/utils/speech/transcript';
 import { Waveform } from './Waveform';
 
 const CONTROL_SIZE = 64;
+const LONG_CAPTION_LENGTH = 80;
 
 interface StageProps {
   session: ReturnType<typeof useHandsFree>;
@@ -29,6 +30,7 @@ export function HandsFreeStage({ session, isOnDevice }: StageProps) {
   const styles = useStyles();
   const captionRef = useRef<ScrollView>(null);
   const { phase, isMuted, replyFailure } = session;
+  const hintKey = isMuted ? 'voice.handsFree.mutedHint' : 'voice.handsFree.hint';
   const needsStore = replyFailure === 'insufficient_credits' || replyFailure === 'plan_required';
 
   return (
@@ -90,7 +92,7 @@ export function HandsFreeStage({ session, isOnDevice }: StageProps) {
         maxFontSizeMultiplier={1.4}
         style={styles.hint}
       >
-        {t(isOnDevice ? 'voice.handsFree.hint' : 'voice.wake.unavailable', { phrase: WAKE_PHRASE })}
+        {t(isOnDevice ? hintKey : 'voice.wake.unavailable', { phrase: WAKE_PHRASE })}
       </AppText>
     </>
   );
@@ -116,8 +118,9 @@ function Caption({ session, isOnDevice }: StageProps) {
   }
 
   const [certainText, provisionalText] = getCaptionParts();
+  const isLong = certainText.length + provisionalText.length > LONG_CAPTION_LENGTH;
   return (
-    <AppText testID="caption" align="center" style={styles.caption}>
+    <AppText testID="caption" align="center" style={[styles.caption, isLong && styles.longCaption]}>
       {certainText}
       <Text style={styles.provisional}>{provisionalText}</Text>
     </AppText>
@@ -149,7 +152,7 @@ function Control({ icon, label, isActive, isDisabled, onPress }: ControlProps) {
 const useStyles = createStyles(({ colors, typography }) => ({
   upperArea: { flex: 3, alignItems: 'center', justifyContent: 'flex-end', padding: spacing.xl },
   waveform: { width: '100%', maxWidth: 440, height: '100%', maxHeight: 220 },
-  lowerArea: { flex: 2, marginVertical: spacing.sm },
+  lowerArea: { flex: 2, minHeight: 2 * typography.title.lineHeight, marginVertical: spacing.sm },
   lowerContent: { flexGrow: 1 },
   captionArea: { flexGrow: 1, paddingHorizontal: spacing.xl },
   caption: {
@@ -158,6 +161,7 @@ const useStyles = createStyles(({ colors, typography }) => ({
     lineHeight: typography.title.lineHeight,
     letterSpacing: typography.heading.letterSpacing,
   },
+  longCaption: { fontSize: typography.subheading.fontSize, lineHeight: typography.subheading.lineHeight },
   provisional: { color: `${colors.onSurface}B8` },
   store: { alignSelf: 'center', marginBottom: spacing.xl },
   controls: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },

@@ -34,7 +34,7 @@ export function MicrophoneButton(chat: HandsFreeChat) {
 function LevelRing() {
   const styles = useStyles();
   const level = useMicrophoneLevel();
-  const scale = useAnimatedStyle(() => ({ transform: [{ scale: 1.1 + level.get() * 0.3 }] }));
+  const scale = useAnimatedStyle(() => ({ transform: [{ scale: 1.08 + level.get() * 0.18 }] }));
   return <Animated.View style={[styles.ring, scale]} />;
 }
 
@@ -42,10 +42,10 @@ export function HandsFreeButton() {
   const { t } = useTranslation();
   return (
     <IconButton
-      icon="waveform"
+      icon="account-voice"
       label={t('voice.handsFree.open')}
-      color="primary"
-      size={28}
+      color="onPrimaryContainer"
+      background="primaryContainer"
       onPress={() => openHandsFree()}
     />
   );

@@ -62,6 +62,8 @@ export function useHandsFree() {
   return {
     ...handsFree,
     access,
+    /** Undefined without the permission or a recognizer. */
+    mode,
     replyFailure,
     model,
     canShowThread: hasThread || isAboveThread,

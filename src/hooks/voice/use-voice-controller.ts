@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
@@ -16,6 +17,7 @@ import { useAppSelector, useAppStore } from '../use-store';
 export function useVoiceController() {
   const { language } = useTranslation().i18n;
   const services = useServices();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const store = useAppStore();
   const isWakePhraseEnabled = useQuery(settingsQuery).data?.wakeWordEnabled ?? false;
   const needsScreen = useAppSelector((state) => {
@@ -38,6 +40,7 @@ export function useVoiceController() {
   useEffect(() => {
     if (!needsScreen) return;
     Keyboard.dismiss();
+    dismissSheets();
     router.navigate('/hands-free');
-  }, [needsScreen]);
+  }, [needsScreen, dismissSheets]);
 }

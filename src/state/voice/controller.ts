@@ -137,16 +137,22 @@ function watchSuspension(store: AppStore): Cleanup {
   );
 }
 
-function watchBackgroundListening(store: AppStore, { backgroundListening }: Services): Cleanup {
+function watchBackgroundListening(store: AppStore, { backgroundListening, crashReporter }: Services): Cleanup {
   // Serializes starts and stops, because a start can wait for a permission prompt.
   let lastOperation = Promise.resolve();
 
-  function enqueueOperation(operation: () => Promise<boolean>) {
-    lastOperation = lastOperation.then(async () => {
-      // Without the service, hands-free still works in the foreground.
-      const isServiceRunning = await operation().catch(() => false);
-      store.dispatch(voiceActions.conditionsChanged({ isServiceRunning }));
-    });
+  async function startService() {
+    store.dispatch(voiceActions.conditionsChanged({ serviceStatus: 'starting' }));
+    const title = i18n.t('voice.notification.title');
+    const message = i18n.t('voice.notification.message', { phrase: WAKE_PHRASE });
+    // Without the service, hands-free still works in the foreground.
+    const isRunning = await backgroundListening.start({ title, message }).catch(() => false);
+    store.dispatch(voiceActions.conditionsChanged({ serviceStatus: isRunning ? 'running' : 'stopped' }));
+  }
+
+  async function stopService() {
+    store.dispatch(voiceActions.conditionsChanged({ serviceStatus: 'stopped' }));
+    await backgroundListening.stop().catch(crashReporter.reportError);
   }
 
   function selectKey(state: RootState) {
@@ -155,9 +161,7 @@ function watchBackgroundListening(store: AppStore, { backgroundListening }: Serv
   }
 
   return watchState(store, selectKey, () => {
-    const title = i18n.t('voice.notification.title');
-    const message = i18n.t('voice.notification.message', { phrase: WAKE_PHRASE });
-    enqueueOperation(() => backgroundListening.start({ title, message }));
-    return () => enqueueOperation(() => backgroundListening.stop().then(() => false));
+    lastOperation = lastOperation.then(startService);
+    return () => void (lastOperation = lastOperation.then(stopService));
   });
 }

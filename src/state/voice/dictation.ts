@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { DICTATION_SILENCE_TIMEOUT_MS, NO_SPEECH_TIMEOUT_MS } from '@/constants/voice';
 import type { RecognitionMode, Recognizer } from '@/services/speech/recognizer';
 import type { RecognitionFailure } from '@/utils/speech/hands-free-machine';
@@ -10,7 +12,7 @@ import { voiceActions } from './slice';
 interface DictationRequest {
   conversationId: string;
   mode: RecognitionMode;
-  /** Called on silence, on a failure, and when anything else changes the draft, such as typing or sending. */
+  /** Called on silence, on a failure, in the background, and when anything else changes the draft, such as typing or sending. */
   onEnd(failure?: RecognitionFailure | 'noSpeech'): void;
 }
 
@@ -33,12 +35,16 @@ export function startDictation(store: AppStore, recognizer: Recognizer, request:
     onFailure: endDictation,
   });
   const unsubscribe = store.subscribe(() => {
-    if (getDraftText() !== dictatedText || !store.getState().voice.isInForeground) endDictation();
+    if (getDraftText() !== dictatedText) endDictation();
+  });
+  const appStateSubscription = AppState.addEventListener('change', (status) => {
+    if (status === 'background') endDictation();
   });
 
   function stopRecognition() {
     clearTimeout(timer);
     unsubscribe();
+    appStateSubscription.remove();
     stopListening();
   }
 

@@ -43,7 +43,8 @@ interface VoiceState {
   isRecognizerSuspended: boolean;
   isWakePhraseEnabled: boolean;
   isInForeground: boolean;
-  isServiceRunning: boolean;
+  /** Of the service that listens in the background. */
+  serviceStatus: 'stopped' | 'starting' | 'running';
   /** The number of dictations and recordings that hold the microphone. */
   microphoneHoldCount: number;
   reading?: Reading;
@@ -54,13 +55,13 @@ const initialState: VoiceState = {
   isRecognizerSuspended: false,
   isWakePhraseEnabled: false,
   isInForeground: true,
-  isServiceRunning: false,
+  serviceStatus: 'stopped',
   microphoneHoldCount: 0,
 };
 
 type Conditions = Pick<
   VoiceState,
-  'access' | 'isRecognizerSuspended' | 'isWakePhraseEnabled' | 'isInForeground' | 'isServiceRunning'
+  'access' | 'isRecognizerSuspended' | 'isWakePhraseEnabled' | 'isInForeground' | 'serviceStatus'
 >;
 
 export const voiceSlice = createSlice({
@@ -77,7 +78,8 @@ export const voiceSlice = createSlice({
     },
     conditionsChanged(state, { payload }: PayloadAction<Partial<Conditions>>) {
       Object.assign(state, payload);
-      if (!state.isInForeground && !state.isServiceRunning) {
+      // Android also reports the background during the permission prompt of a starting service.
+      if (payload.isInForeground === false && state.serviceStatus === 'stopped') {
         state.handsFree = reduceHandsFree(state.handsFree, { type: 'cancelled' });
       }
     },
@@ -118,7 +120,7 @@ export const voiceSlice = createSlice({
     selectIsRecognizing(state) {
       const { handsFree, access } = state;
       const isBlocked = handsFree.isMuted || state.isRecognizerSuspended || state.microphoneHoldCount > 0;
-      if (isBlocked || state.reading || !(state.isInForeground || state.isServiceRunning)) return false;
+      if (isBlocked || state.reading || !(state.isInForeground || state.serviceStatus === 'running')) return false;
       if (handsFree.phase === 'listening') return access?.permission === 'granted';
       return canDetectWakePhrase(state) && (state.isWakePhraseEnabled || state.chat !== undefined);
     },

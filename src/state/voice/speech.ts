@@ -34,7 +34,8 @@ export function getSpeechNotices(): SpeechNotices {
 /** Reads the permission and the recognition mode for the app's language, and stores them. */
 export function checkMicrophoneAccess({ shouldPrompt = false } = {}): AppThunk<Promise<MicrophoneAccess>> {
   return async (dispatch, _getState, { services: { recognizer } }) => {
-    const permission = await (shouldPrompt ? recognizer.requestPermission() : recognizer.getPermission());
+    let permission = await recognizer.getPermission();
+    if (shouldPrompt && permission === 'undetermined') permission = await recognizer.requestPermission();
     const access = { permission, mode: await recognizer.getMode(getSpeechLocale(i18n.language, getLocales())) };
     dispatch(voiceActions.conditionsChanged({ access }));
     return access;

@@ -1,6 +1,12 @@
 // The hands-free conversation as a pure reducer. state/voice/controller.ts performs what each state implies.
 import { containsUserStop, findWakePhraseEnd, isEcho, isStopCommand } from './commands';
-import { EMPTY_TRANSCRIPT, getTranscriptText, sliceTranscript, type Transcript } from './transcript';
+import {
+  capitalizeTranscript,
+  EMPTY_TRANSCRIPT,
+  getTranscriptText,
+  sliceTranscript,
+  type Transcript,
+} from './transcript';
 
 /** Continuous background speech has no silence, so a length also ends a command or discards an idle transcript. */
 export const MAX_TRANSCRIPT_LENGTH = 1000;
@@ -93,7 +99,11 @@ function extendCommand(state: HandsFreeState, transcript: Transcript): HandsFree
   const text = getTranscriptText(transcript);
   // A revision can respell the wake phrase, so its last known position is kept.
   const commandIndex = findWakePhraseEnd(text) ?? state.commandIndex;
-  const nextState = { ...state, commandIndex, transcript: sliceTranscript(transcript, commandIndex) };
+  const nextState = {
+    ...state,
+    commandIndex,
+    transcript: capitalizeTranscript(sliceTranscript(transcript, commandIndex)),
+  };
   return text.length - commandIndex > MAX_TRANSCRIPT_LENGTH ? endCommand(nextState) : nextState;
 }
 

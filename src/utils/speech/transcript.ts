@@ -25,3 +25,10 @@ export function sliceTranscript(transcript: Transcript, startIndex: number): Tra
     interimText: getTranscriptText(transcript).slice(interimIndex).trim(),
   };
 }
+
+/** A command that follows the wake phrase starts in the middle of the recognizer's sentence. */
+export function capitalizeTranscript({ finalText, interimText }: Transcript): Transcript {
+  const capitalizeText = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+  if (finalText === '') return { finalText, interimText: capitalizeText(interimText) };
+  return { finalText: capitalizeText(finalText), interimText };
+}

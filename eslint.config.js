@@ -18,6 +18,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, releaseZone] }],
+      'no-restricted-imports': ['error', { name: 'zod', message: 'Import zod/v3, which the API client bundles.' }],
       'import/order': [
         'error',
         {

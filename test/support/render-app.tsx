@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { AppProviders } from '@/components/providers/AppProviders';
 import type { User } from '@/services/api/generated';
@@ -17,6 +18,8 @@ interface RenderOptions {
   api?: FakeApi;
   isSignedIn?: boolean;
   services?: Partial<Services>;
+  /** Called with the render time of each React commit. */
+  onCommit?: (durationMs: number) => void;
 }
 
 // Loads every route now, so that transpiling them does not count against the first test's timeout.
@@ -57,7 +60,11 @@ export async function renderApp({
 
   const router = renderRouter('./src/app', {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={(_id, _phase, durationMs) => options.onCommit?.(durationMs)}>
+        <AppProviders runtime={runtime}>{children}</AppProviders>
+      </Profiler>
+    ),
   });
   await act(() => runtime.restored);
   return { api, services, runtime, getPathname: () => router.getPathname() };

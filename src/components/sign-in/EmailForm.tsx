@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
@@ -9,11 +9,12 @@ import { useDescribeFailure } from '@/hooks/use-failure';
 import { useSendSignInEmailMutation } from '@/hooks/use-sign-in';
 import { getFailureCode } from '@/services/api/failure';
 
+/** Catches obvious slips only. The server validates the address. */
 const emailSchema = z.object({
   email: z
     .string()
     .trim()
-    .pipe(z.email({ pattern: z.regexes.unicodeEmail })),
+    .regex(/^[^\s@]+@[^\s@]+$/),
 });
 
 /** The route parameters of the screen that takes the code. */
@@ -24,7 +25,7 @@ export function EmailForm({ onSent }: { onSent: (params: CodeScreenParams) => vo
   const describeFailure = useDescribeFailure();
   const sendEmail = useSendSignInEmailMutation();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(emailSchema),
+    resolver: standardSchemaResolver(emailSchema),
     defaultValues: { email: '' },
   });
 

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_PROMPT_LENGTH } from '@/constants/limits';
 import type { MediaKind } from '@/constants/media';
@@ -42,7 +42,7 @@ export function useCreateForm(kind: MediaKind, models: [ModelInfo, ...ModelInfo[
 
   const { control, handleSubmit, setValue, subscribe } = useForm<CreateFormValues>({
     defaultValues: store.getState().creation.drafts[kind].values,
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     mode: 'onChange',
   });
   useEffect(

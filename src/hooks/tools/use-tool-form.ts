@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_QUERY_LENGTH } from '@/constants/tools';
 import { getFailureCode } from '@/services/api/failure';
@@ -43,7 +43,7 @@ export function useToolForm(operation: ToolOperation) {
   const schema = useOptionsSchema(operation);
   const { control, handleSubmit, reset, subscribe } = useForm<ToolOptions>({
     defaultValues: options,
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
   });
   useEffect(() => {
     reset(selectToolOptions(store.getState(), operation));

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/Chips';
@@ -31,7 +31,7 @@ export function WordLimitDialog({ wordLimit, onSave, onClose }: WordLimitDialogP
   });
   const { control, handleSubmit } = useForm({
     defaultValues: { text: wordLimit ? String(wordLimit) : '' },
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
   });
   const { field, fieldState } = useController({ control, name: 'text' });
 

@@ -236,6 +236,16 @@ describe('outside the hands-free screen', () => {
     expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue('Typed');
   });
 
+  it('speaks a prompt from its menu', async () => {
+    const { listSpokenTexts } = await renderVoice({ initialUrl: THREAD_URL });
+    fireEvent(await screen.findByText('Hi'), 'longPress');
+
+    // The reply's button has the same name, but no visible text.
+    await act(async () => fireEvent.press(screen.getByText('Speak')));
+
+    expect(listSpokenTexts()).toEqual(['Hi']);
+  });
+
   it('speaks a reply without its markup', async () => {
     const { listSpokenTexts } = await renderVoice({ initialUrl: THREAD_URL });
 

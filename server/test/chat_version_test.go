@@ -110,6 +110,17 @@ func TestCompare_EndsWithTheNextPrompt(t *testing.T) {
 	assert.Len(t, guest.listMessages(request.ConversationID), 4)
 }
 
+func TestCompare_NextPromptFollowsTheReplyThatSucceeded(t *testing.T) {
+	f := newFixture(t)
+	guest := f.createGuest()
+	request, replies := guest.completeComparison()
+	f.execSQL(`UPDATE messages SET status = 'failed', error_code = 'provider_error', credits_charged = 0 WHERE id = $1`, replies[0].ID)
+
+	guest.completeChat(createFollowUp(request, "next"))
+
+	assert.Equal(t, replies[1].ID, guest.listMessages(request.ConversationID)[2].ID)
+}
+
 func TestCompare_SplitsTheBalance(t *testing.T) {
 	f := newFixture(t)
 	f.setScript(fakeprovider.Script{Text: strings.Repeat("abc ", 6000)})

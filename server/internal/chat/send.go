@@ -121,6 +121,8 @@ func insertPrompt(ctx context.Context, tx pgx.Tx, userID uuid.UUID, request api.
 		parentID = nil
 	} else if request.ParentID.IsSpecified() {
 		parentID = new(request.ParentID.MustGet())
+	} else if parentID, err = getDefaultParentID(ctx, tx, parentID); err != nil {
+		return false, err
 	}
 	parentStatus, err := getParentStatus(ctx, tx, request.ConversationID, parentID)
 	if err != nil {
@@ -141,6 +143,20 @@ func insertPrompt(ctx context.Context, tx pgx.Tx, userID uuid.UUID, request api.
 		return false, apperror.New(api.ErrorCodeConflict, "reply %s is still streaming", parentID)
 	}
 	return true, insertAttachments(ctx, tx, userID, request.MessageID, request.AttachmentIds)
+}
+
+// getDefaultParentID returns leafID, or the other reply of its comparison if only leafID failed.
+func getDefaultParentID(ctx context.Context, tx pgx.Tx, leafID *uuid.UUID) (*uuid.UUID, error) {
+	parentID, err := postgres.QueryOne(ctx, tx, pgx.RowTo[*uuid.UUID], `
+		SELECT coalesce((
+			SELECT sibling.id FROM messages leaf JOIN messages sibling ON sibling.parent_id = leaf.parent_id
+			WHERE leaf.id = $1 AND leaf.is_comparing AND leaf.status = 'failed'
+			AND sibling.is_comparing AND sibling.status <> 'failed'
+		), $1)`, leafID)
+	if err != nil {
+		return nil, fmt.Errorf("find default parent: %w", err)
+	}
+	return parentID, nil
 }
 
 func getParentStatus(ctx context.Context, tx pgx.Tx, conversationID uuid.UUID, parentID *uuid.UUID) (api.MessageStatus, error) {

@@ -54,6 +54,11 @@ export class ReplyTokenizer extends Tokenizer {
     return dollarIndex < 0 ? token : super.inlineText(source.slice(0, dollarIndex));
   }
 
+  /** Requires two tildes, because a single one marks a range or an approximation, as in 3~5. */
+  override del(source: string, maskedSource: string, previousCharacter?: string) {
+    return source.startsWith('~~') ? super.del(source, maskedSource, previousCharacter) : undefined;
+  }
+
   override emStrong(source: string, maskedSource: string, previousCharacter?: string) {
     const token = emStrongBesideCjk?.call(this, source, maskedSource, previousCharacter);
     return token === false ? super.emStrong(source, maskedSource, previousCharacter) : token;

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { radius, spacing } from '@/constants/tokens';
@@ -12,6 +11,7 @@ import { useIsOnline } from '@/hooks/use-online';
 import { createStyles } from '@/hooks/use-theme';
 import type { Message } from '@/services/api/generated';
 
+import { FailedReply } from './FailedReply';
 import { ReplyContent } from './ReplyContent';
 import { ReplyHeader } from './ReplyHeader';
 import { SourceCards } from './SourceCards';
@@ -72,19 +72,18 @@ function ComparedReply({ reply, width }: { reply: Message; width?: number }) {
       <ReplyHeader model={model} caption={captions[status]} />
       <ReplyContent message={reply} />
       {reply.sources && <SourceCards sources={reply.sources} />}
-      {status === 'failed' && (
-        <AppText color="error">
-          {reply.refusalReason || t(`common.errors.${reply.errorCode ?? 'provider_error'}`)}
-        </AppText>
+      {status === 'failed' ? (
+        <FailedReply message={reply} model={model} />
+      ) : (
+        <Button
+          label={t('chat.compare.keep')}
+          variant="outlined"
+          isLoading={selectMessage.isPending}
+          isDisabled={!isOnline}
+          onPress={() => selectMessage.mutate(reply.id)}
+          style={styles.keep}
+        />
       )}
-      <Button
-        label={t('chat.compare.keep')}
-        variant="outlined"
-        isLoading={selectMessage.isPending}
-        isDisabled={!isOnline}
-        onPress={() => selectMessage.mutate(reply.id)}
-        style={styles.keep}
-      />
     </Card>
   );
 }

@@ -23,7 +23,7 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
   const requireVision = useRequireVision();
   const isOnline = useIsOnline();
   const { prompt, sendingPrompt, compareModelId } = useAppSelector((state) => selectDraft(state, conversationId));
-  const compareModel = useModel(compareModelId);
+  const compareModel = useModel(compareModelId === model?.id ? undefined : compareModelId);
 
   const models = [model, compareModel].filter((candidate) => candidate !== undefined);
   const streamingReplies = messages.filter(({ status }) => status === 'streaming');
@@ -40,7 +40,8 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
     const hasImage = prompt.attachments.some(({ kind }) => kind === 'image');
     const answeringModel = hasImage ? await requireVision(model) : model;
     if (!answeringModel) return;
-    const answeringModels = compareModel ? [answeringModel, compareModel] : [answeringModel];
+    const isComparing = compareModel && compareModel.id !== answeringModel.id;
+    const answeringModels = isComparing ? [answeringModel, compareModel] : [answeringModel];
     if (!checkAccess(answeringModels, getMinimumPrice(answeringModels))) return;
     playHaptic('impact');
     await dispatch(sendDraft(conversationId, answeringModel.id)).catch(showFailure);

@@ -33,7 +33,7 @@ export function sendDraft(conversationId: string, modelId: string): AppThunk<Pro
       conversationId,
       messageId,
       modelId,
-      compareModelId,
+      compareModelId: compareModelId === modelId ? undefined : compareModelId,
       text: prompt.text.trim(),
       parentId: prompt.editedMessage?.parentId,
       attachmentIds: prompt.attachments.map(({ id }) => id),

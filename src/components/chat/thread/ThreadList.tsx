@@ -33,11 +33,12 @@ export function ThreadList({ messages, sendingPrompt, onEndReached }: ThreadList
   const { colors } = useAppTheme();
   const listRef = useRef<FlatList>(null);
   const [isAtLatest, setIsAtLatest] = useState(true);
-  const sendingMessageId = sendingPrompt?.messageId;
+  // A regenerated reply replaces the end of the thread without a prompt being sent.
+  const pendingMessageId = sendingPrompt?.messageId ?? getStreamingReplyId(messages);
 
   useEffect(() => {
-    if (sendingMessageId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [sendingMessageId]);
+    if (pendingMessageId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [pendingMessageId]);
 
   const listProps = {
     ref: listRef,
@@ -84,6 +85,10 @@ export function ThreadList({ messages, sendingPrompt, onEndReached }: ThreadList
       )}
     </View>
   );
+}
+
+function getStreamingReplyId([newestMessage]: Message[]): string | undefined {
+  return newestMessage?.status === 'streaming' ? newestMessage.id : undefined;
 }
 
 /** The library gets no text, so that a delta renders only the row that selects it from the store. */

@@ -1,9 +1,9 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Message, ModelInfo } from '@/services/api/generated';
 import { selectDraft } from '@/state/chat/drafts';
-import { createThreadQuery } from '@/state/chat/queries';
+import { createThreadQuery, trimThread } from '@/state/chat/queries';
 import { followReply } from '@/state/chat/replies';
 import { settingsQuery } from '@/state/queries';
 
@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../use-store';
 /** Loads a conversation, newest message first, and follows the replies in it that are still streaming. */
 export function useThread(conversationId: string) {
   const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isNew = useAppSelector((state) => selectDraft(state, conversationId).isNew ?? false);
   const query = useInfiniteQuery({ ...createThreadQuery(conversationId), enabled: !isNew });
@@ -26,6 +27,8 @@ export function useThread(conversationId: string) {
       if (message.status === 'streaming') void dispatch(followReply(message));
     }
   }, [data, dataUpdatedAt, isOnline, dispatch]);
+
+  useEffect(() => () => trimThread(queryClient, conversationId), [queryClient, conversationId]);
 
   return { query, messages, conversation: data?.pages[0]?.conversation, isNew };
 }

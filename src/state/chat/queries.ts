@@ -11,6 +11,7 @@ export interface ThreadPage {
 
 export type Thread = InfiniteData<ThreadPage, string | undefined>;
 
+const MAX_RETAINED_PAGES = 3;
 const FIRST_CURSOR = undefined as string | undefined;
 
 export function createConversationsQuery(searchText = '') {
@@ -40,4 +41,16 @@ export function invalidateConversations(queryClient: QueryClient) {
 
 export function updateThread(queryClient: QueryClient, id: string, update: (thread?: Thread) => Thread | undefined) {
   queryClient.setQueryData<Thread>(createThreadQuery(id).queryKey, update);
+}
+
+/** Drops a thread's older pages, because a refetch requests every cached page, one after another. */
+export function trimThread(queryClient: QueryClient, id: string) {
+  const { queryKey } = createThreadQuery(id);
+  const { data, dataUpdatedAt } = queryClient.getQueryState<Thread>(queryKey) ?? {};
+  if (!data || data.pages.length <= MAX_RETAINED_PAGES) return;
+  queryClient.setQueryData<Thread>(
+    queryKey,
+    { pages: data.pages.slice(0, MAX_RETAINED_PAGES), pageParams: data.pageParams.slice(0, MAX_RETAINED_PAGES) },
+    { updatedAt: dataUpdatedAt },
+  );
 }

@@ -25,5 +25,18 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...screenLayout, height: 64 }),
   };
 });
+// The preset's Modal never calls onDismiss, which iOS does after `visible` becomes false.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  function Modal(props: import('react-native').ModalProps) {
+    const isHidden = props.visible === false;
+    const reportDismissal = useEffectEvent(() => props.onDismiss?.());
+    useEffect(() => {
+      if (isHidden) reportDismissal();
+    }, [isHidden]);
+    return isHidden ? null : createElement('Modal', props);
+  }
+  return { __esModule: true, default: Modal };
+});
 
 configure({ asyncUtilTimeout: 10_000 });

@@ -18,12 +18,24 @@ interface DialogProps {
   message?: string;
   isDestructive?: boolean;
   onClose: () => void;
+  /** False starts the closing animation. On iOS, onDismissed is called when it has ended. */
+  isVisible?: boolean;
+  onDismissed?: () => void;
   /** Any fields, then the buttons. */
   children: ReactNode;
 }
 
 /** A centred dialog, open for as long as it is rendered. */
-export function Dialog({ title, icon, message, isDestructive, onClose, children }: DialogProps) {
+export function Dialog({
+  title,
+  icon,
+  message,
+  isDestructive,
+  onClose,
+  isVisible = true,
+  onDismissed,
+  children,
+}: DialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -33,7 +45,9 @@ export function Dialog({ title, icon, message, isDestructive, onClose, children 
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      visible={isVisible}
       onRequestClose={onClose}
+      onDismiss={onDismissed}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable role="button" aria-label={t('common.dismiss')} onPress={onClose} style={StyleSheet.absoluteFill} />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
@@ -16,6 +16,8 @@ const SNACKBAR_OFFSET = 108;
 
 interface Confirmation extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void;
+  /** Set while the dialog is closing. */
+  answer?: boolean;
 }
 
 /** Shows the app's one snackbar and one confirmation dialog. */
@@ -28,9 +30,15 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     askConfirmation: (options) => new Promise((resolve) => setConfirmation({ ...options, resolve })),
   });
 
-  function answerConfirmation(isConfirmed: boolean) {
+  function resolveConfirmation(isConfirmed: boolean) {
     confirmation?.resolve(isConfirmed);
     setConfirmation(undefined);
+  }
+
+  /** iOS cannot present a picker or another modal until this one is dismissed, so the caller resumes after that. */
+  function answerConfirmation(isConfirmed: boolean) {
+    if (Platform.OS === 'ios') setConfirmation((current) => current && { ...current, answer: isConfirmed });
+    else resolveConfirmation(isConfirmed);
   }
 
   return (
@@ -42,7 +50,9 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
           title={confirmation.title}
           message={confirmation.message}
           isDestructive={confirmation.isDestructive}
+          isVisible={confirmation.answer === undefined}
           onClose={() => answerConfirmation(false)}
+          onDismissed={() => resolveConfirmation(confirmation.answer ?? false)}
         >
           <Button
             label={confirmation.confirmLabel}

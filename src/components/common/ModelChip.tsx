@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/tokens';
 import { useModels } from '@/hooks/use-models';
@@ -14,6 +14,9 @@ import { ModelSheet } from './ModelSheet';
 import { Skeleton } from './Skeleton';
 import { Touchable } from './Touchable';
 
+/** In a narrower window the model's name needs the avatar's width. */
+const MIN_AVATAR_WINDOW_WIDTH = 360;
+
 interface ModelChipProps {
   model: ModelInfo | undefined;
   footnote?: string;
@@ -26,6 +29,7 @@ export function ModelChip({ model, footnote, onSelect }: ModelChipProps) {
   const styles = useStyles();
   const models = useModels('chat', 'search');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_WINDOW_WIDTH;
   if (!model) return <Skeleton width={112} height={40} borderRadius={radius.pill} />;
 
   return (
@@ -35,8 +39,8 @@ export function ModelChip({ model, footnote, onSelect }: ModelChipProps) {
         onPress={() => setIsPickerOpen(true)}
         style={styles.target}
       >
-        <View style={styles.chip}>
-          <ModelAvatar avatar={model.avatar} size={28} />
+        <View style={[styles.chip, !hasAvatar && styles.narrowChip]}>
+          {hasAvatar && <ModelAvatar avatar={model.avatar} size={28} />}
           <AppText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
             {model.displayName}
           </AppText>
@@ -68,5 +72,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.outlineVariant,
   },
+  narrowChip: { gap: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.sm },
   name: { flexShrink: 1 },
 }));

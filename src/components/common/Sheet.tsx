@@ -63,7 +63,7 @@ export function Sheet({ title, onClose, isFullWidth, children }: SheetProps) {
     >
       <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}>
         <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
-          <AppText role="heading" variant="heading" style={styles.title}>
+          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           <View style={!isFullWidth && styles.paddedContent}>{children}</View>
@@ -110,6 +110,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.outlineVariant,
   },
-  title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  title: { paddingHorizontal: spacing.lg, marginBottom: spacing.sm },
   paddedContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as replyOutput from '@/hooks/chat/use-reply-output';
@@ -6,7 +8,7 @@ import * as dates from '@/utils/dates';
 
 import { ErrorResponse, FakeEventStream } from './support/fake-api';
 import { createApi, renderApp } from './support/render-app';
-import { CONVERSATION_ID, createConversation, createTurn } from './support/sample-data';
+import { CONVERSATION_ID, createConversation, createMessage, createTurn } from './support/sample-data';
 
 const PHOTO = { uri: 'file:///photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg', width: 800, height: 600 };
 
@@ -147,6 +149,43 @@ it('retries a failed reply with its model', async () => {
   await waitFor(() => expect(api.listRequests(`POST /messages/${prompt.id}/replies`)[0]?.body.modelId).toBe('iris'));
 });
 
+it('offers Retry instead of Keep on the failed reply of a comparison', async () => {
+  const [reply, prompt] = createTurn({ text: 'Hi' }, { text: 'Hello!', isComparing: true });
+  const failedReply = createMessage({ ...reply, id: randomUUID(), text: '', status: 'failed' });
+
+  await renderThread([failedReply, reply, prompt]);
+
+  expect(screen.getAllByRole('button', { name: 'Keep this answer' })).toHaveLength(1);
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('does not compare a model with itself', async () => {
+  const { api } = await renderThread(
+    undefined,
+    createApi().on('POST /chat', () => new FakeEventStream()),
+  );
+  await pressButton('Compare two models');
+  fireEvent.press(screen.getByRole('radio', { name: /Iris/ }));
+  await pressButton('Model: Swift');
+  fireEvent.press(screen.getByRole('radio', { name: /Iris/ }));
+  typePrompt('once');
+
+  await pressButton('Send');
+
+  expect(api.listRequests('POST /chat')[0]?.body).not.toHaveProperty('compareModelId');
+});
+
+it('opens the photo picker after the vision guard is dismissed', async () => {
+  const { services } = await renderThread();
+  jest.mocked(services.photoPicker.pickPhotos).mockResolvedValue({ status: 'cancelled' });
+  await pressButton('Attach');
+  await act(async () => fireEvent.press(screen.getByText('Choose from your photos')));
+
+  await pressButton('Switch to Iris');
+
+  expect(services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
+});
+
 it('shows the reason for a refusal', async () => {
   await renderThread(
     createTurn(
@@ -176,6 +215,12 @@ it('puts a <br> in a table cell on a second line', async () => {
   await renderThread(createTurn({ text: 'Hi' }, { text: '| Steps |\n| - |\n| wash<br>dry |' }));
 
   expect(screen.getByText('wash\ndry', { normalizer: (text) => text })).toBeOnTheScreen();
+});
+
+it('keeps single tildes as text', async () => {
+  await renderThread(createTurn({ text: 'Hi' }, { text: 'Steep 3~5 or 6~8 minutes, ~~never~~ boil.' }));
+
+  expect(screen.getByText('Steep 3~5 or 6~8 minutes, never boil.')).toBeOnTheScreen();
 });
 
 it('sets the direction of each paragraph and keeps code left to right', async () => {

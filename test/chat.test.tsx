@@ -149,6 +149,20 @@ it('retries a failed reply with its model', async () => {
   await waitFor(() => expect(api.listRequests(`POST /messages/${prompt.id}/replies`)[0]?.body.modelId).toBe('iris'));
 });
 
+it('stops the streaming reply when an earlier one is regenerated', async () => {
+  const [reply, prompt] = createTurn({ text: 'Newest' }, { status: 'streaming' });
+  const api = createApi()
+    .on('GET /messages/*/events', () => new FakeEventStream())
+    .on('POST /messages/*/stop', () => ({}))
+    .on('POST /messages/*/replies', () => new FakeEventStream());
+  await renderThread([reply, prompt, ...createTurn({ text: 'Hi' }, { text: 'Hello!' })], api);
+
+  await pressButton('Regenerate');
+
+  await waitFor(() => expect(api.listRequests('POST /messages/*/replies')).toHaveLength(1));
+  expect(api.listRequests(`POST /messages/${reply.id}/stop`)).toHaveLength(1);
+});
+
 it('offers Retry instead of Keep on the failed reply of a comparison', async () => {
   const [reply, prompt] = createTurn({ text: 'Hi' }, { text: 'Hello!', isComparing: true });
   const failedReply = createMessage({ ...reply, id: randomUUID(), text: '', status: 'failed' });

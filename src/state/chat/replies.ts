@@ -2,7 +2,13 @@ import { notifyManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type { EventStreamRequest } from '@/services/api/event-stream';
-import type { ChatRequest, Message, ReplyRequest, ReplyStartEvent } from '@/services/api/generated';
+import {
+  stopReply,
+  type ChatRequest,
+  type Message,
+  type ReplyRequest,
+  type ReplyStartEvent,
+} from '@/services/api/generated';
 import {
   getReplyEventsPath,
   streamReply,
@@ -55,10 +61,17 @@ export function sendPrompt(request: ChatRequest, observer?: Observer): AppThunk<
   return runStream(request.conversationId, { path: '/chat', body: request }, observer);
 }
 
-/** Answers the prompt of `reply` again. */
+/** Answers the prompt of `reply` again. A later reply that is streaming is stopped, because it leaves the thread. */
 export function regenerateReply(reply: Message, modelId: string): AppThunk<Promise<ReplyOutcome>> {
   const body: ReplyRequest = { replyId: randomUUID(), modelId };
-  return runStream(reply.conversationId, { path: `/messages/${reply.parentId}/replies`, body });
+  return async (dispatch, _getState, { queryClient }) => {
+    const thread = queryClient.getQueryData<Thread>(createThreadQuery(reply.conversationId).queryKey);
+    const laterReplies = (thread?.pages[0]?.items ?? []).filter(
+      ({ status, parentId }) => status === 'streaming' && parentId !== reply.parentId,
+    );
+    await Promise.all(laterReplies.map(({ id }) => stopReply({ path: { id } })));
+    return dispatch(runStream(reply.conversationId, { path: `/messages/${reply.parentId}/replies`, body }));
+  };
 }
 
 /** Follows a reply that was started elsewhere or before a restart, unless it is already followed. */

@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { accents, type Accent } from './accents';
 import { fonts, palettes, typography, type Palette } from './tokens';
@@ -16,10 +16,11 @@ export interface AppTheme extends MD3Theme {
 }
 
 export function createTheme(colorScheme: ColorScheme, accent: Accent = 'violet', textScale = 1): AppTheme {
-  const base = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
-    colors: { ...base.colors, ...palettes[colorScheme], ...accents[accent][colorScheme] },
+    // Paper's Babel plugin can import only this theme on its own; the others bring the whole library.
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, ...palettes[colorScheme], ...accents[accent][colorScheme] },
     gradient: accents[accent].gradient,
     // Each Inter weight is its own family, so Paper's weights must not add to it.
     fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 } }),

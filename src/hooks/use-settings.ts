@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { updateSettings, type Settings } from '@/services/api/generated';
+import { getSettings, updateSettings, type Settings } from '@/services/api/generated';
 import { settingsQuery } from '@/state/queries';
 
 import { useShowFailure } from './use-failure';
@@ -30,7 +30,9 @@ export function useUpdateSettings() {
     // PUT replaces every field, so the requests are sent one at a time.
     scope: { id: 'settings' },
     async mutationFn(changes: Partial<Settings>) {
-      await updateSettings({ body: { ...(await queryClient.ensureQueryData(settingsQuery)), ...changes } });
+      // The cached settings could be older than a change from another device.
+      const { data: storedSettings } = await getSettings();
+      await updateSettings({ body: { ...storedSettings, ...changes } });
     },
     async onMutate(changes): Promise<Partial<Settings>> {
       const previous = queryClient.getQueryData(queryKey);

@@ -425,6 +425,32 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Watch pairing
+  /auth/pairings:
+    post:
+      operationId: startPairing
+      description: Starts a device authorization in the style of RFC 8628.
+      security: []
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PairingRequest' } } } }
+      responses:
+        '200': { description: The codes of a new pairing., content: { application/json: { schema: { $ref: '#/components/schemas/Pairing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/pairings/approve:
+    post:
+      operationId: approvePairing
+      description: An unknown or expired code is `invalid_code`. A user may send 5 of those in 15 minutes.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PairingApproval' } } } }
+      responses:
+        '200': { description: The watch that may now sign in as the caller., content: { application/json: { schema: { $ref: '#/components/schemas/ApprovedPairing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/pairings/token:
+    post:
+      operationId: pollPairing
+      description: Returns the token once. An expired or redeemed pairing is `invalid_code`.
+      security: []
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PairingPoll' } } } }
+      responses:
+        '200': { description: The state of the pairing., content: { application/json: { schema: { $ref: '#/components/schemas/PairingResult' } } } }
+        default: { $ref: '#/components/responses/Error' }
 
 components:
   securitySchemes:
@@ -461,6 +487,7 @@ components:
       type: string
       enum:
         - unauthorized
+        - forbidden
         - insufficient_credits
         - plan_required
         - not_found
@@ -1024,3 +1051,34 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Voice' } }
 
     # Watch pairing
+    PairingRequest:
+      type: object
+      properties:
+        deviceName: { type: string, x-oapi-codegen-extra-tags: { validate: max=100 } }
+    Pairing:
+      type: object
+      required: [userCode, deviceCode, expiresInSeconds, pollIntervalSeconds]
+      properties:
+        userCode: { type: string, description: Eight consonants that the watch shows. }
+        deviceCode: { type: string, description: The secret with which the watch polls. }
+        expiresInSeconds: { type: integer }
+        pollIntervalSeconds: { type: integer }
+    PairingApproval:
+      type: object
+      required: [userCode]
+      properties:
+        userCode: { type: string, pattern: '^[A-Za-z]{8}$', description: Case-insensitive., x-oapi-codegen-extra-tags: { validate: 'len=8,alpha' } }
+    ApprovedPairing:
+      type: object
+      required: [deviceName]
+      properties:
+        deviceName: { type: string }
+    PairingPoll:
+      type: object
+      required: [deviceCode]
+      properties:
+        deviceCode: { type: string, x-oapi-codegen-extra-tags: { validate: 'required,max=100' } }
+    PairingResult:
+      type: object
+      properties:
+        token: { type: string, description: The token of a watch session. Absent until a phone approves. }

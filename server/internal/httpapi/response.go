@@ -80,7 +80,7 @@ func getStatus(code api.ErrorCode) int {
 		return http.StatusUnauthorized
 	case api.ErrorCodeInsufficientCredits:
 		return http.StatusPaymentRequired
-	case api.ErrorCodePlanRequired:
+	case api.ErrorCodePlanRequired, api.ErrorCodeForbidden:
 		return http.StatusForbidden
 	case api.ErrorCodeNotFound:
 		return http.StatusNotFound

@@ -73,6 +73,8 @@ func (f *fixture) populateAccount(owner *client) accountResources {
 	request := createChatRequest("hello")
 	reply := owner.completeChat(request)
 	owner.send("POST", "/messages/"+reply.ID.String()+"/report", object{"reason": "other"}).requireSuccess()
+	owner.approvePairing(f.startPairing().UserCode).requireSuccess()
+	owner.approvePairing(unknownUserCode)
 
 	userID, rowID := owner.user.ID, uuid.New()
 	outputKey, thumbnailKey := rowID.String()+".png", rowID.String()+"-thumbnail.png"

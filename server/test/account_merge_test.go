@@ -10,7 +10,7 @@ import (
 )
 
 // tablesDroppedByMerge are those whose guest rows are deleted. Every other table must keep its rows.
-var tablesDroppedByMerge = []string{"users", "settings", "sessions", "credit_ledger", "merged_guests"}
+var tablesDroppedByMerge = []string{"users", "settings", "sessions", "watch_pairings", "credit_ledger", "merged_guests"}
 
 func TestMergeGuest_MovesTheRowsOfEveryTable(t *testing.T) {
 	f := newFixture(t)

@@ -141,12 +141,14 @@ func (s *Service) incrementSignupCount(ctx context.Context, tx pgx.Tx, scope []b
 	return signupCount, nil
 }
 
-// DeleteExpiredRecords removes sign-in requests and sign-up counts that no limit reads any more.
+// DeleteExpiredRecords removes sign-in requests, pairings and counters that no limit reads any more.
 func (s *Service) DeleteExpiredRecords(ctx context.Context) error {
 	cutoff := s.Now().UTC().Add(-emailLimitWindow)
 	_, err := s.Pool.Exec(ctx, `
-		WITH requests AS (DELETE FROM sign_in_requests WHERE created_at < $1)
-		DELETE FROM signup_counts WHERE day < $2`, cutoff, cutoff)
+		WITH requests AS (DELETE FROM sign_in_requests WHERE created_at < $1),
+		     pairings AS (DELETE FROM watch_pairings WHERE expires_at < $3),
+		     failures AS (DELETE FROM watch_pairing_failures WHERE created_at < $1)
+		DELETE FROM signup_counts WHERE day < $2`, cutoff, cutoff, s.Now())
 	if err != nil {
 		return fmt.Errorf("delete expired sign-in records: %w", err)
 	}

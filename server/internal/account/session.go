@@ -21,8 +21,12 @@ const lastUsedPrecision = time.Hour
 // SessionKind is the kind of device that holds a session.
 type SessionKind string
 
-// SessionKindPhone is the kind of a session that began with a sign-in.
-const SessionKindPhone SessionKind = "phone"
+const (
+	// SessionKindPhone is the kind of a session that began with a sign-in.
+	SessionKindPhone SessionKind = "phone"
+	// SessionKindWatch is the kind of a session that began with a pairing.
+	SessionKindWatch SessionKind = "watch"
+)
 
 // Session identifies the caller of a request.
 type Session struct {

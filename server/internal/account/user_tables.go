@@ -25,6 +25,8 @@ var userTables = []userTable{
 	{name: "merged_guests", ownerCondition: ownedByUser},
 	{name: "settings", ownerCondition: ownedByUser},
 	{name: "sessions", ownerCondition: ownedByUser},
+	{name: "watch_pairings", ownerCondition: `approver_session_id IN (SELECT id FROM sessions WHERE user_id = $1)`},
+	{name: "watch_pairing_failures", ownerCondition: ownedByUser, isMerged: true},
 	{name: "credit_ledger", ownerCondition: ownedByUser},
 	{name: "credit_reservations", ownerCondition: ownedByUser},
 	{name: "purchases", ownerCondition: ownedByUser, isMerged: true},

@@ -10,12 +10,20 @@ import (
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/google/uuid"
 
+	"medley/server/api"
 	"medley/server/internal/account"
+	"medley/server/internal/apperror"
 	"medley/server/internal/ratelimit"
 )
 
 // ipv6PrefixBits is the block that one subscriber usually controls.
 const ipv6PrefixBits = 64
+
+const (
+	pairingPollRoute = "POST /auth/pairings/token"
+	// pairingPollFactor multiplies AuthRequestsPerMinute to give the limit of pairingPollRoute.
+	pairingPollFactor = 10
+)
 
 // publicRoutes need no session. They are the operations with `security: []` in openapi.yaml.
 var publicRoutes = map[string]bool{
@@ -25,6 +33,22 @@ var publicRoutes = map[string]bool{
 	"GET /auth/link":        true,
 	"POST /auth/verify":     true,
 	"GET /files/{key}":      true,
+
+	"POST /auth/pairings": true,
+	pairingPollRoute:      true,
+}
+
+// watchRoutes are the only routes that a watch session may call.
+var watchRoutes = map[string]bool{
+	"GET /models":                      true,
+	"GET /voices":                      true,
+	"GET /settings":                    true,
+	"GET /conversations":               true,
+	"GET /conversations/{id}/messages": true,
+	"POST /chat":                       true,
+	"POST /messages/{id}/replies":      true,
+	"GET /messages/{id}/events":        true,
+	"POST /messages/{id}/stop":         true,
 }
 
 type sessionContextKey struct{}
@@ -44,8 +68,7 @@ func (s *Server) Authorize(next http.Handler) http.Handler {
 func (s *Server) authorizeRequest(r *http.Request) (context.Context, error) {
 	ctx, route := r.Context(), getRoute(r)
 	if strings.HasPrefix(route, "POST /auth/") {
-		rule := ratelimit.Rule{Name: "auth requests per address", Count: s.Config.AuthRequestsPerMinute, Period: time.Minute}
-		if err := s.Limiter.Check(ctx, rule, getClientAddress(r)); err != nil {
+		if err := s.Limiter.Check(ctx, s.getAuthRule(route), getClientAddress(r)); err != nil {
 			return nil, err
 		}
 	}
@@ -56,8 +79,20 @@ func (s *Server) authorizeRequest(r *http.Request) (context.Context, error) {
 	if err != nil {
 		return nil, err
 	}
+	// A 401 would make the watch discard its valid token.
+	if session.Kind == account.SessionKindWatch && !watchRoutes[route] {
+		return nil, apperror.New(api.ErrorCodeForbidden, "a watch session may not call %s", route)
+	}
 	rule := ratelimit.Rule{Name: "requests per user", Count: s.Config.UserRequestsPerMinute, Period: time.Minute}
 	return context.WithValue(ctx, sessionContextKey{}, session), s.Limiter.Check(ctx, rule, session.UserID.String())
+}
+
+// getAuthRule counts pairing polls separately, so that a waiting watch cannot block sign-ins from its address.
+func (s *Server) getAuthRule(route string) ratelimit.Rule {
+	if route == pairingPollRoute {
+		return ratelimit.Rule{Name: "pairing polls per address", Count: s.Config.AuthRequestsPerMinute * pairingPollFactor, Period: time.Minute}
+	}
+	return ratelimit.Rule{Name: "auth requests per address", Count: s.Config.AuthRequestsPerMinute, Period: time.Minute}
 }
 
 func getRoute(r *http.Request) string {

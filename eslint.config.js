@@ -9,10 +9,21 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
   message: 'Imports point down the layers; see docs/architecture.md.',
 }));
-const releaseZone = { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e'] };
+const releaseZone = { target: ['./src', './index.ts', './watch'], from: ['./dev', './test', './e2e'] };
 
 module.exports = defineConfig([
-  { ignores: ['server', '**/dist', '**/.expo', 'android', 'ios', 'src/services/api/generated', 'test-results'] },
+  {
+    ignores: [
+      'server',
+      '**/dist',
+      '**/.expo',
+      'android',
+      'ios',
+      'watch/android',
+      'src/services/api/generated',
+      'test-results',
+    ],
+  },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/scripts/chromium';
-import { API_PORT, APP_PORT, getDatabaseUrl } from './e2e/support/environment';
+import { API_PORT, APP_PORT, getDatabaseUrl, WATCH_PORT } from './e2e/support/environment';
 
 export default defineConfig({
   fullyParallel: true,
@@ -27,9 +27,9 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000, use: { deviceScaleFactor: 2 } },
   ],
   webServer: {
-    command: 'npm run dev',
+    command: 'npm run dev:watch',
     url: `http://127.0.0.1:${API_PORT}/healthz`,
-    env: { HOST: '127.0.0.1', PORT: API_PORT, APP_PORT, DATABASE_URL: getDatabaseUrl(), CATALOG_FILE: '' },
+    env: { HOST: '127.0.0.1', PORT: API_PORT, APP_PORT, WATCH_PORT, DATABASE_URL: getDatabaseUrl(), CATALOG_FILE: '' },
     reuseExistingServer: !process.env.CI,
     gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
     timeout: 600_000,

@@ -17,12 +17,7 @@ export const test = base.extend<{ guest: ApiUser; consoleCheck: void }>({
 
   consoleCheck: [
     async ({ page }, use) => {
-      const problems: string[] = [];
-      page.on('pageerror', (error) => problems.push(error.message));
-      page.on('console', (message) => {
-        const isProblem = ['error', 'warning'].includes(message.type()) && !IGNORED_CONSOLE_TEXT.test(message.text());
-        if (isProblem) problems.push(message.text());
-      });
+      const problems = collectConsoleProblems(page);
       await use();
       expect(problems, 'console errors and warnings').toEqual([]);
     },
@@ -31,6 +26,17 @@ export const test = base.extend<{ guest: ApiUser; consoleCheck: void }>({
 });
 
 export { expect };
+
+/** Returns an array that receives each error and warning of `page`. */
+export function collectConsoleProblems(page: Page): string[] {
+  const problems: string[] = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.on('console', (message) => {
+    const isProblem = ['error', 'warning'].includes(message.type()) && !IGNORED_CONSOLE_TEXT.test(message.text());
+    if (isProblem) problems.push(message.text());
+  });
+  return problems;
+}
 
 export async function storeSession(page: Page, { session }: ApiUser) {
   await page.goto('/status');

@@ -12,15 +12,18 @@ export async function captureScreen(page: Page, name: string) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
-
-    // These rules concern a keyboard and a web page's title, which a phone's screens do not have.
-    const { violations } = await new AxeBuilder({ page })
-      .options({ resultTypes: ['violations'] })
-      .disableRules(['scrollable-region-focusable', 'document-title'])
-      .analyze();
-    const seriousViolations = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 300)}`);
-    expect.soft(seriousViolations, `${name} in ${colorScheme}`).toEqual([]);
+    await expectAccessible(page, `${name} in ${colorScheme}`);
   }
+}
+
+export async function expectAccessible(page: Page, description: string) {
+  // These rules concern a keyboard and a web page's title, which a phone's screens do not have.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .disableRules(['scrollable-region-focusable', 'document-title'])
+    .analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 300)}`);
+  expect.soft(seriousViolations, description).toEqual([]);
 }

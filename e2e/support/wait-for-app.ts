@@ -2,11 +2,14 @@ import { expect } from '@playwright/test';
 
 import { APP_PORT } from './environment';
 
-const BUNDLE_TIMEOUT_MS = 600_000;
+export const BUNDLE_TIMEOUT_MS = 600_000;
 
 /** Waits for Metro to build the bundle, so that no test's timeout includes that. */
 export default async function waitForApp() {
-  const appUrl = `http://localhost:${APP_PORT}`;
+  await waitForBundle(`http://localhost:${APP_PORT}`);
+}
+
+export async function waitForBundle(appUrl: string) {
   await expect(async () => {
     const page = await (await fetch(appUrl)).text();
     const bundle = await fetch(appUrl + /<script src="([^"]+)"/.exec(page)?.[1]);

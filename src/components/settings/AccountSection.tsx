@@ -36,6 +36,13 @@ export function AccountSection({ user }: { user: User }) {
           onPress={() => router.push('/settings/devices')}
         />
         <ListRow
+          icon="watch"
+          tint="pink"
+          title={t('watch.phone.title')}
+          description={t('watch.phone.description')}
+          onPress={() => router.push('/settings/pair-watch')}
+        />
+        <ListRow
           icon="tray-arrow-down"
           tint="sky"
           title={t('settings.export.title')}

@@ -1,6 +1,7 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { listSessions, revokeSession } from '@/services/api/generated';
+import { approvePairing, listSessions, revokeSession } from '@/services/api/generated';
+import { playHaptic } from '@/services/haptics';
 
 import { useShowFailure } from '../use-failure';
 
@@ -22,5 +23,12 @@ export function useRevokeSessionMutation(onRevoked: () => void) {
     onSuccess: onRevoked,
     onError: showFailure,
     onSettled: () => queryClient.invalidateQueries({ queryKey: sessionsQuery.queryKey }),
+  });
+}
+
+export function useApprovePairingMutation() {
+  return useMutation({
+    mutationFn: async (userCode: string) => (await approvePairing({ body: { userCode } })).data,
+    onSuccess: () => playHaptic('success'),
   });
 }

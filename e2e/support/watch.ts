@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+
+import type { Pairing, PairingResult } from '@/services/api/generated';
+
+import type { ApiUser } from './api';
+import { API_URL, WATCH_PORT } from './environment';
+import { collectConsoleProblems, expect, test as phoneTest } from './fixtures';
+import { BUNDLE_TIMEOUT_MS, waitForBundle } from './wait-for-app';
+import type { Session } from '../../watch/src/state/session';
+
+const WATCH_URL = `http://localhost:${WATCH_PORT}`;
+
+export const test = phoneTest.extend<{ watch: Page }, { watchBundle: void }>({
+  watchBundle: [
+    async ({}, use) => {
+      await waitForBundle(WATCH_URL);
+      await use();
+    },
+    { scope: 'worker', auto: true, timeout: BUNDLE_TIMEOUT_MS },
+  ],
+
+  /** A watch with its own storage, beside the phone in `page`. */
+  async watch({ browser }, use) {
+    const watch = await browser.newPage({ baseURL: WATCH_URL, viewport: { width: 192, height: 192 } });
+    const problems = collectConsoleProblems(watch);
+    await use(watch);
+    await watch.close();
+    expect(problems, 'console errors and warnings on the watch').toEqual([]);
+  },
+});
+
+/** Pairs through the API, and stores the session for the watch's next load. */
+export async function pairWatch(watch: Page, owner: ApiUser, overrides: Partial<Session> = {}) {
+  const pairing = await owner.requestJson<Pairing>('POST', '/auth/pairings', { deviceName: 'Watch preview' });
+  await owner.sendRequest('POST', '/auth/pairings/approve', { userCode: pairing.userCode });
+  const { token } = await owner.requestJson<PairingResult>('POST', '/auth/pairings/token', {
+    deviceCode: pairing.deviceCode,
+  });
+  await watch.goto('/status');
+  const session = JSON.stringify({ token, hasSeenVoiceNotice: true, ...overrides });
+  await watch.evaluate((value) => localStorage.setItem('session', value), session);
+}
+
+export async function expectHeading(watch: Page, name: string) {
+  await expect(watch.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
+export async function startSpeaking(watch: Page, text: string) {
+  await expectHeading(watch, 'Listening');
+  await watch.evaluate((transcript) => window.watchSpeech.dictation.hear(transcript), text);
+}
+
+export async function askByVoice(watch: Page, text: string) {
+  await startSpeaking(watch, text);
+  await watch.evaluate(() => window.watchSpeech.dictation.finish());
+}
+
+export function listUtterances(watch: Page) {
+  return watch.evaluate(() => window.watchSpeech.synthesizer.utterances);
+}
+
+/** Answers the next request for `path` with an API error. */
+export async function failNextRequest(watch: Page, path: string) {
+  const response = {
+    status: 502,
+    json: { code: 'provider_error', message: '' },
+    headers: { 'Access-Control-Allow-Origin': '*' },
+  };
+  await watch.route(API_URL + path, (route) => route.fulfill(response), { times: 1 });
+}

@@ -1,0 +1,4 @@
+import { registerWatchApp } from './src/register-app';
+import { createDeviceServices } from './src/services/device-services';
+
+registerWatchApp(createDeviceServices());

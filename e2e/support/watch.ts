@@ -21,10 +21,11 @@ export const test = phoneTest.extend<{ watch: Page }, { watchBundle: void }>({
 
   /** A watch with its own storage, beside the phone in `page`. */
   async watch({ browser }, use) {
-    const watch = await browser.newPage({ baseURL: WATCH_URL, viewport: { width: 192, height: 192 } });
+    const context = await browser.newContext({ baseURL: WATCH_URL, viewport: { width: 192, height: 192 } });
+    const watch = await context.newPage();
     const problems = collectConsoleProblems(watch);
     await use(watch);
-    await watch.close();
+    await context.close();
     expect(problems, 'console errors and warnings on the watch').toEqual([]);
   },
 });

@@ -47,6 +47,8 @@ module.exports = defineConfig([
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['dev/**', 'test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // The watch has its own package.json, so @/ would count as an external package.
+  { files: ['watch/**', 'dev/watch/**'], settings: { 'import/internal-regex': '^@/' } },
   // Playwright's fixtures call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

@@ -8,7 +8,7 @@ const SETTLE_MS = 400;
 
 /** Writes screenshots/watch-<name>-<size>.png for each round screen, and checks its layout. */
 export async function captureWatch(watch: Page, name: string) {
-  for (const size of WATCH_SIZES) {
+  for (const size of WATCH_SIZES.toReversed()) {
     await watch.setViewportSize({ width: size, height: size });
     await watch.waitForTimeout(SETTLE_MS);
     await watch.screenshot({ path: `screenshots/watch-${name}-${size}.png` });

@@ -12,6 +12,7 @@ const WATCH_URL = `http://localhost:${WATCH_PORT}`;
 
 export const test = phoneTest.extend<{ watch: Page }, { watchBundle: void }>({
   watchBundle: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, use) => {
       await waitForBundle(WATCH_URL);
       await use();

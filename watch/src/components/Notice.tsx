@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: '9%',
     paddingVertical: '6%',
   },
-  actions: { marginTop: spacing.xs },
+  actions: { marginTop: '4%' },
   spinner: { flex: 1 },
 });

@@ -1,11 +1,14 @@
 import { createContext, use, useState, type PropsWithChildren } from 'react';
-import { Animated, StyleSheet, useWindowDimensions } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
 
+import { colors } from '../theme';
+
 /** An item's scale, by its distance from the screen's centre as a fraction of the screen's height. */
 const DISTANCES = [-0.6, -0.36, -0.2, 0.2, 0.36, 0.6];
-const SCALES = [0.6, 0.76, 1, 1, 0.76, 0.6];
+const SCALES = [0.7, 0.78, 1, 1, 0.78, 0.7];
+const FADE_SIZE = 22;
 
 const ScrollOffsetContext = createContext(new Animated.Value(0));
 
@@ -13,11 +16,18 @@ const ScrollOffsetContext = createContext(new Animated.Value(0));
 export function RoundList({ children }: PropsWithChildren) {
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], { useNativeDriver: true });
+  const topFadeOpacity = scrollOffset.interpolate({
+    inputRange: [0, FADE_SIZE],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
   return (
     <ScrollOffsetContext value={scrollOffset}>
       <Animated.ScrollView contentContainerStyle={styles.content} onScroll={onScroll} scrollEventThrottle={16}>
         {children}
       </Animated.ScrollView>
+      <Animated.View style={[styles.fade, styles.topFade, { opacity: topFadeOpacity }]} />
+      <View style={[styles.fade, styles.bottomFade]} />
     </ScrollOffsetContext>
   );
 }
@@ -26,16 +36,16 @@ export function RoundList({ children }: PropsWithChildren) {
 export function ScalingItem({ children }: PropsWithChildren) {
   const scrollOffset = use(ScrollOffsetContext);
   const { height } = useWindowDimensions();
-  const [centerY, setCenterY] = useState(height / 2);
-  const scale = scrollOffset.interpolate({
-    inputRange: DISTANCES.map((distance) => centerY - height / 2 + distance * height),
-    outputRange: SCALES,
-    extrapolate: 'clamp',
-  });
+  const [layout, setLayout] = useState({ y: height / 2, height: 0 });
+  const inputRange = DISTANCES.map((distance) => layout.y + layout.height / 2 - height / 2 + distance * height);
+  const followScroll = (outputRange: number[]) =>
+    scrollOffset.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
+  // A shrunken item moves towards the centre, so that the gap to its neighbour stays the same.
+  const shifts = SCALES.map((scale, index) => (Math.sign(DISTANCES[index]!) * (1 - scale) * layout.height) / 2);
   return (
     <Animated.View
-      style={{ transform: [{ scale }] }}
-      onLayout={({ nativeEvent: { layout } }) => setCenterY(layout.y + layout.height / 2)}
+      style={{ transform: [{ translateY: followScroll(shifts) }, { scale: followScroll(SCALES) }] }}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
     >
       {children}
     </Animated.View>
@@ -44,4 +54,15 @@ export function ScalingItem({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs, paddingHorizontal: '6%', paddingTop: '6%', paddingBottom: '36%' },
+  // Content fades out where the screen is too narrow for it.
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    pointerEvents: 'none',
+    boxShadow: `0 0 ${FADE_SIZE}px ${FADE_SIZE}px ${colors.background}`,
+  },
+  topFade: { top: 0 },
+  bottomFade: { bottom: 0 },
 });

@@ -10,7 +10,7 @@ import { WatchText } from './WatchText';
 interface StageProps {
   header: ReactNode;
   text: string;
-  /** Dims text that is a hint or a status, and not the conversation. */
+  /** Dims text that is only there until the real text arrives. */
   isPlaceholder?: boolean;
   /** The position in `text` to keep in view, in [0, 1]. */
   progress: number;

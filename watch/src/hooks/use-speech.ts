@@ -7,13 +7,13 @@ import { playHaptic } from '@/services/haptics';
 import { createSpeechQueue } from '@/services/speech/speech-queue';
 import { createThreadQuery, invalidateConversations } from '@/state/chat/queries';
 import { settingsQuery } from '@/state/queries';
-import { voicesQuery } from '../state/queries';
 import { getSpeechLocale } from '@/utils/speech/locale';
 import { splitSentences } from '@/utils/speech/sentences';
 
 import { useLanguage } from './use-language';
 import { useKeepScreenOn, useRuntime } from './use-runtime';
 import type { DictationResult } from '../services/dictation';
+import { voicesQuery } from '../state/queries';
 import {
   INITIAL_REPLY_STATE,
   startSpokenReply,

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes } from '@/constants/tokens';
+import { sizes, spacing } from '@/constants/tokens';
 import { useModel } from '@/hooks/use-models';
 import { useNow } from '@/hooks/use-now';
 import { useIsOnline } from '@/hooks/use-online';
@@ -90,6 +90,6 @@ function ConversationRow({ conversation, onPress }: { conversation: Conversation
 
 const styles = StyleSheet.create({
   // The model button's touch target already leaves a gap below its label.
-  header: { alignItems: 'center', marginBottom: -4 },
+  header: { alignItems: 'center', marginBottom: -spacing.xs },
   hint: { paddingHorizontal: '10%' },
 });

@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../components/Notice';
 import { RoundButton, type Action } from '../components/Buttons';
+import { Notice } from '../components/Notice';
 import { Stage } from '../components/Stage';
 import { WatchText } from '../components/WatchText';
 import { Waveform } from '../components/Waveform';

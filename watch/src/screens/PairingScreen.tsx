@@ -46,7 +46,7 @@ function PairingCode({ pairing, issuedAt }: { pairing: Pairing; issuedAt: number
   useKeepScreenOn(true);
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Icon name="cellphone-link" size={24} color={colors.primary} />
+      <Icon name="cellphone" size={24} color={colors.primary} />
       <WatchText role="heading" variant="title">
         {t('watch.pairing.title')}
       </WatchText>

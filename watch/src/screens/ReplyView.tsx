@@ -48,14 +48,21 @@ export function ReplyView(props: ReplyViewProps) {
   if (failure) return <FailedReply {...props} failure={failure} />;
 
   const text = convertToPlainText(closeInlineMarkup(markdown));
+
+  function getHeading() {
+    if (isActive && !isOnline) return t('watch.talk.reconnecting');
+    if (text) return model?.displayName;
+    return t(isActive ? 'watch.replyStatus.streaming' : 'watch.replyStatus.stopped');
+  }
+
   return (
     <Stage
       header={
         <WatchText role="heading" variant="label" color="primary" numberOfLines={1} style={styles.model}>
-          {isActive && !isOnline ? t('watch.talk.reconnecting') : model?.displayName}
+          {getHeading()}
         </WatchText>
       }
-      text={text || t(isActive ? 'watch.replyStatus.streaming' : 'watch.replyStatus.stopped')}
+      text={text || prompt.text}
       isPlaceholder={!text}
       progress={spokenLength / Math.max(markdown.length, 1)}
       buttons={

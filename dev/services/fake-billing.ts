@@ -1,4 +1,3 @@
-
 import { client } from '@/services/api/generated/client.gen';
 import type { Billing } from '@/services/billing';
 import AsyncStorage from '@react-native-async-storage/async-storage';

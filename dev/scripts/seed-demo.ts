@@ -1,7 +1,6 @@
 // Fills the test login on a running dev server, through the same API client that the app uses.
 import { randomUUID } from 'node:crypto';
 
-import { getAdapter } from 'axios';
 
 import { connectApi } from '@/services/api/connection';
 import { readEventStream } from '@/services/api/event-stream';
@@ -15,6 +14,7 @@ import {
   type ToolRequest,
 } from '@/services/api/generated';
 import { client } from '@/services/api/generated/client.gen';
+import { getAdapter } from 'axios';
 
 const EMAIL = 'demo@medley.example';
 const DEMO_BALANCE = 250;

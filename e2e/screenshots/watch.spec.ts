@@ -129,6 +129,7 @@ test('watch: failed replies', async ({ guest, watch }) => {
   await reconnectApi(watch);
   await watch.route(`${API_URL}/chat`, () => undefined);
   await pressButton(watch, 'Retry');
+  await expectHeading(watch, 'Thinking…');
   await captureWatch(watch, 'thinking');
 });
 

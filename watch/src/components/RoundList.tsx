@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     right: 0,
     height: 1,
     pointerEvents: 'none',
+    backgroundColor: colors.background,
     boxShadow: `0 0 ${FADE_SIZE}px ${FADE_SIZE}px ${colors.background}`,
   },
   topFade: { top: 0 },

@@ -28,6 +28,20 @@ func TestImportDocument_IdentifiesFormatByContent(t *testing.T) {
 	assert.Equal(t, api.DocumentFormatTxt, imported.Format)
 }
 
+func TestImportDocument_DecodesPercentEncodedFileName(t *testing.T) {
+	guest := newFixture(t).createGuest()
+
+	for sentName, expectedName := range map[string]string{
+		"Lease%20agreement.txt":  "Lease agreement.txt",
+		"%E4%BC%9A%E8%AE%AE.txt": "会议.txt",
+		"C++ 100% done.txt":      "C++ 100% done.txt",
+		"a%00%FF.txt":            "a\uFFFD.txt",
+	} {
+		imported := decodeBody[api.Document](guest.sendFile("/documents", sentName, []byte("Text.")))
+		assert.Equal(t, expectedName, imported.FileName)
+	}
+}
+
 func TestImportDocument_RefusesFileAbove20MB(t *testing.T) {
 	failure := newFixture(t).createGuest().sendFile("/documents", "big.txt", make([]byte, document.MaxBytes+1)).getError()
 

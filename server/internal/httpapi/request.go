@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"net/url"
 	"reflect"
 	"strings"
 	"time"
@@ -75,7 +76,7 @@ func readFile(w http.ResponseWriter, r *http.Request, maxBytes int) (file upload
 				return fmt.Errorf("no part named file: %w", err)
 			}
 			if part.FormName() == "file" {
-				file.name = part.FileName()
+				file.name = decodeFileName(part.FileName())
 				file.content, err = io.ReadAll(part)
 				return err
 			}
@@ -88,6 +89,16 @@ func readFile(w http.ResponseWriter, r *http.Request, maxBytes int) (file upload
 		WriteError(w, r, err)
 	}
 	return file, err == nil
+}
+
+// decodeFileName reverses the percent-encoding that React Native's FormData applies to filename.
+// Other clients send it unencoded, so a name that is not valid percent-encoding is returned unchanged.
+func decodeFileName(name string) string {
+	decodedName, err := url.PathUnescape(name)
+	if err != nil {
+		return name
+	}
+	return decodedName
 }
 
 // readBody calls read with the body limited in size and time, and converts its error.

@@ -28,7 +28,8 @@ func (f *fixture) createLibraryUser() *client {
 		FROM unnest(ARRAY['done', 'failed']) status`, user.user.ID)
 	f.execSQL(`
 		INSERT INTO photo_analyses (id, user_id, upload_id, model_id, summary, labels, credits_charged)
-		VALUES (gen_random_uuid(), $1, $2, 'model', 'A dog in the mountains', '[]', 1)`,
+		VALUES (gen_random_uuid(), $1, $2, 'model', 'A dog in the mountains',
+		        '[{"category": "animal", "description": "A beagle"}]', 1)`,
 		user.user.ID, user.uploadMediaInput(encodeGrayPNG(f.t)).ID)
 	return user
 }
@@ -59,6 +60,8 @@ func TestListLibraryItems_FindsLiteralTextInAnyCase(t *testing.T) {
 
 	for query, expectedTypes := range map[string][]api.LibraryItemType{
 		"MOUNTAINS": {"analysis", "image"},
+		"Beagle":    {"analysis"},
+		"category":  nil,
 		"twelve":    {"summarize"},
 		"山谷":        {"video"},
 		"árbol":     {"sfx"},
@@ -67,6 +70,17 @@ func TestListLibraryItems_FindsLiteralTextInAnyCase(t *testing.T) {
 	} {
 		assert.Equal(t, expectedTypes, user.listLibraryTypes(url.Values{"query": {query}}), query)
 	}
+}
+
+func TestListLibraryItems_ListsCancelledRunOnlyWithCompletedChunks(t *testing.T) {
+	f := newFixture(t)
+	user := f.createGuest()
+	f.execSQL(`
+		INSERT INTO tool_runs (id, user_id, operation, model_id, input_text, status, completed_count)
+		VALUES (gen_random_uuid(), $1, 'rewrite', 'model', 'input', 'cancelled', 0),
+		       (gen_random_uuid(), $1, 'translate', 'model', 'input', 'cancelled', 1)`, user.user.ID)
+
+	assert.Equal(t, []api.LibraryItemType{"translate"}, user.listLibraryTypes(nil))
 }
 
 func TestListLibraryItems_HidesOtherUsersItems(t *testing.T) {

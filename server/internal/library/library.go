@@ -38,14 +38,16 @@ const listItemsSQL = `
 	(SELECT id, operation, left(coalesce(nullif(source_file_name, ''), nullif(query, ''), output_text), 120),
 	        left(output_text, 240), created_at, '', '', 0
 	 FROM tool_runs
-	 WHERE user_id = @userID AND (created_at, id) < (@createdAt, @id) AND status IN ('done', 'cancelled') AND @includesText
+	 WHERE user_id = @userID AND (created_at, id) < (@createdAt, @id) AND @includesText
+	   AND (status = 'done' OR (status = 'cancelled' AND completed_count > 0))
 	   AND (@search = '' OR strpos(lower(concat_ws(E'\n', source_file_name, query, output_text)), lower(@search)) > 0)
 	 ORDER BY created_at DESC, id DESC LIMIT @limit)
 	UNION ALL
 	(SELECT id, 'analysis', left(summary, 120), '', created_at, (SELECT object_key FROM uploads WHERE uploads.id = upload_id), '', 0
 	 FROM photo_analyses
 	 WHERE user_id = @userID AND (created_at, id) < (@createdAt, @id) AND @includesText
-	   AND (@search = '' OR strpos(lower(summary), lower(@search)) > 0)
+	   AND (@search = '' OR strpos(lower(summary), lower(@search)) > 0 OR EXISTS (
+	       SELECT FROM jsonb_array_elements(labels) label WHERE strpos(lower(label->>'description'), lower(@search)) > 0))
 	 ORDER BY created_at DESC, id DESC LIMIT @limit)
 	ORDER BY created_at DESC, id DESC LIMIT @limit`
 

@@ -27,7 +27,7 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps) {
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!viewRef.current) throw new Error('takePhoto needs a mounted CameraView');
-      return convertToJpeg(await viewRef.current.takePictureAsync());
+      return convertToJpeg((await viewRef.current.takePictureAsync()).uri);
     },
   }));
   return (

@@ -22,13 +22,17 @@ export interface PhotoPicker {
 }
 
 /** Converts any image that the phone can decode, such as HEIC, to a JPEG within MAX_PHOTO_EDGE. */
-export async function convertToJpeg(image: { uri: string; width: number; height: number }): Promise<Photo> {
-  const context = ImageManipulator.manipulate(image.uri);
-  if (Math.max(image.width, image.height) > MAX_PHOTO_EDGE) {
-    context.resize(image.width >= image.height ? { width: MAX_PHOTO_EDGE } : { height: MAX_PHOTO_EDGE });
+export async function convertToJpeg(sourceUri: string): Promise<Photo> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // The picker can report a width and height of 0, so the decoded image supplies them.
+  const original = await context.renderAsync();
+  if (Math.max(original.width, original.height) > MAX_PHOTO_EDGE) {
+    context.resize(original.width >= original.height ? { width: MAX_PHOTO_EDGE } : { height: MAX_PHOTO_EDGE });
   }
-  const rendered = await context.renderAsync();
-  const { uri, width, height } = await rendered.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const resized = await context.renderAsync();
+  const { uri, width, height } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // The native bitmaps would otherwise stay in memory until garbage collection.
+  for (const sharedObject of [original, resized, context]) sharedObject.release();
   return { uri, width, height, name: 'photo.jpg', mimeType: 'image/jpeg' };
 }
 
@@ -46,6 +50,9 @@ export const photoPicker: PhotoPicker = {
             selectionLimit: maxCount,
           });
     if (result.canceled) return { status: 'cancelled' };
-    return { status: 'picked', photos: await Promise.all(result.assets.slice(0, maxCount).map(convertToJpeg)) };
+    // Converts sequentially, because a decoded 12-megapixel photo takes 48 MB.
+    const photos: Photo[] = [];
+    for (const { uri } of result.assets.slice(0, maxCount)) photos.push(await convertToJpeg(uri));
+    return { status: 'picked', photos };
   },
 };

@@ -57,6 +57,14 @@ async function createNamedCopy({ url, name }: MediaExport): Promise<File> {
   return copy;
 }
 
+/** Returns name, or name with a number if directory contains it. On iOS, createFile throws for an existing name. */
+function findUnusedName(directory: Directory, name: string): string {
+  const existingNames = new Set(directory.list().map((entry) => entry.name));
+  let unusedName = name;
+  for (let number = 2; existingNames.has(unusedName); number++) unusedName = name.replace(/\.\w+$/, `-${number}$&`);
+  return unusedName;
+}
+
 async function renderFirstFrame(videoUri: string): Promise<File> {
   const player = createVideoPlayer(null);
   try {
@@ -92,7 +100,7 @@ export const deviceMediaFiles: MediaFiles = {
     // The picker rejects when the user dismisses it.
     const directory = await Directory.pickDirectoryAsync().catch(() => undefined);
     if (!directory) return 'cancelled';
-    directory.createFile(name, source.type).write(await source.bytes());
+    directory.createFile(findUnusedName(directory, name), source.type).write(await source.bytes());
     return 'saved';
   },
   async shareFile(file) {

@@ -21,6 +21,8 @@ export function useCachedFile(url: string | undefined, variant: 'original' | 'po
     placeholderData: (uri, previousQuery) => (previousQuery?.queryKey[1] === fileName ? uri : undefined),
     networkMode: 'always',
     refetchOnReconnect: true,
+    // On iOS, replaceAsync can resolve before the player has its item, and the poster then has no frame.
+    ...(variant === 'poster' && { retry: 2 }),
     meta: { isTransient: true },
     staleTime: Infinity,
     gcTime: URI_LIFETIME_MS,

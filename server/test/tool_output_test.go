@@ -47,6 +47,17 @@ func TestRunTool_EnforcesWordLimitThatModelIgnores(t *testing.T) {
 	assert.Equal(t, "One two three four. One two three four.", run.OutputText)
 }
 
+func TestRunTool_KeepsWholeSentencesWhenManyChunksShareSmallWordLimit(t *testing.T) {
+	f := newFixture(t)
+	f.setScript(fakeprovider.Script{Text: "One two three four five six."})
+	request := createToolRequest(api.ToolOperationRewrite, createToolParagraphs(120))
+	request.WordLimit = new(10)
+
+	run := f.createGuest().completeTool(request)
+
+	assert.Equal(t, "One two three four five six.", run.OutputText)
+}
+
 func TestRunTool_AsksModelOnceToShortenFreeOfCharge(t *testing.T) {
 	f := newFixture(t)
 	f.setToolResponder(func(_ context.Context, text string) fakeprovider.Script {

@@ -31,6 +31,8 @@ const (
 	tokensPerWord     = 2
 	// defaultSummaryWords is the length of a summary without a word limit, and of a partial summary.
 	defaultSummaryWords = 250
+	// minChunkWords is the smallest average share of a word limit that leaves a chunk whole sentences.
+	minChunkWords = 50
 )
 
 // plan is a validated request, with its input split into chunks.
@@ -90,6 +92,12 @@ func (p plan) getWordLimit() int {
 	return *p.WordLimit
 }
 
+// getDraftWordLimit returns the words that the chunks of a transform share, or 0 without a limit.
+// It exceeds the word limit when that would reduce each chunk to a sentence fragment.
+func (p plan) getDraftWordLimit() int {
+	return max(p.getWordLimit(), len(p.chunks)*min(p.getWordLimit(), minChunkWords))
+}
+
 func (p plan) getOverheadTokens() int {
 	return instructionTokens + completion.EstimateTokens(p.Query)
 }
@@ -137,7 +145,7 @@ func (p plan) estimateCost() int {
 			outputTokens += 2 * len(p.chunks) * p.getPartialSummaryWords() * tokensPerWord
 		}
 	case p.WordLimit != nil:
-		outputTokens = min(inputTokens*3/2, *p.WordLimit*tokensPerWord)
+		outputTokens = min(inputTokens*3/2, p.getDraftWordLimit()*tokensPerWord)
 	default:
 		outputTokens = inputTokens * 3 / 2
 	}

@@ -21,7 +21,7 @@ func (e *execution) transformText(ctx context.Context) (string, error) {
 	totalWords := countWords(e.source.Text)
 	texts, err := mapChunks(ctx, e, e.chunks, func(ctx context.Context, index int) (string, int, error) {
 		chunk := e.chunks[index]
-		wordLimit := shareWordLimit(e.getWordLimit(), chunk, totalWords)
+		wordLimit := shareWordLimit(e.getDraftWordLimit(), chunk, totalWords)
 		text, tokenCount, err := e.transformChunk(ctx, chunk, wordLimit, 0)
 		if err != nil {
 			return "", 0, err
@@ -42,6 +42,9 @@ func (e *execution) transformText(ctx context.Context) (string, error) {
 		case index == 0 || texts[index-1] != "":
 			joined.WriteString(gapMarker + "\n\n")
 		}
+	}
+	if err == nil && e.getDraftWordLimit() > e.getWordLimit() {
+		return e.enforceWordLimit(ctx, joined.String(), e.getWordLimit()), nil
 	}
 	return joined.String(), err
 }

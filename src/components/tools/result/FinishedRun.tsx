@@ -112,7 +112,7 @@ function ResultActions({ run, review }: ResultProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: spacing.sm },
   outline: { padding: 1, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.outlineVariant },
-  mainAction: { flex: 1, paddingHorizontal: spacing.md },
+  mainAction: { flexGrow: 1, paddingHorizontal: spacing.md },
 }));

@@ -224,4 +224,15 @@ describe('result', () => {
     await screen.findByText('Result deleted');
     expect(api.listRequests(`DELETE /tools/runs/${RUN.id}`)).toHaveLength(1);
   });
+
+  it('treats not_found as a successful deletion', async () => {
+    const { api } = await renderResult({});
+    api.on('DELETE /tools/runs/*', () => new ErrorResponse(404, 'not_found'));
+    await pressButton('Delete');
+    await screen.findByText('Delete this result?');
+
+    fireEvent.press(screen.getByText('Delete'));
+
+    expect(await screen.findByText('Result deleted')).toBeOnTheScreen();
+  });
 });

@@ -16,6 +16,7 @@ import { formatDate } from '@/utils/dates';
 interface ResultHeaderProps {
   title: string;
   creditsCharged: number;
+  id: string;
   queryKey: QueryKey;
   deleteResult: () => Promise<unknown>;
   /** Further actions, before Delete. */
@@ -23,10 +24,10 @@ interface ResultHeaderProps {
 }
 
 /** The header of a saved result, with its cost and Delete. */
-export function ResultHeader({ title, creditsCharged, queryKey, deleteResult, children }: ResultHeaderProps) {
+export function ResultHeader({ title, creditsCharged, id, queryKey, deleteResult, children }: ResultHeaderProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const deletion = useDeleteResult({ queryKey, sendRequest: deleteResult, onDeleted: navigateBack });
+  const deletion = useDeleteResult({ id, queryKey, sendRequest: deleteResult, onDeleted: navigateBack });
   return (
     <StackHeader title={title}>
       <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>

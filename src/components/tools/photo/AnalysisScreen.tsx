@@ -43,6 +43,7 @@ export function AnalysisScreen() {
         <ResultHeader
           title={t('tools.analysis.title')}
           creditsCharged={analysis.creditsCharged}
+          id={id}
           queryKey={createAnalysisQuery(id).queryKey}
           deleteResult={() => deletePhotoAnalysis({ path: { id } })}
         >

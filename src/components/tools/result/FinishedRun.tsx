@@ -31,6 +31,7 @@ export function FinishedRun({ run }: { run: ToolRun }) {
     <ResultHeader
       title={t(`tools.operations.${run.operation}`)}
       creditsCharged={run.creditsCharged}
+      id={run.id}
       queryKey={createToolRunQuery(run.id).queryKey}
       deleteResult={() => deleteToolRun({ path: { id: run.id } })}
     />

@@ -31,6 +31,7 @@ export function FinishedRun({ run }: { run: ToolRun }) {
     <ResultHeader
       title={t(`tools.operations.${run.operation}`)}
       creditsCharged={run.creditsCharged}
+      id={run.id}
       queryKey={createToolRunQuery(run.id).queryKey}
       deleteResult={() => deleteToolRun({ path: { id: run.id } })}
     />
@@ -112,7 +113,7 @@ function ResultActions({ run, review }: ResultProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: spacing.sm },
   outline: { padding: 1, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.outlineVariant },
-  mainAction: { flex: 1, paddingHorizontal: spacing.md },
+  mainAction: { flexGrow: 1, paddingHorizontal: spacing.md },
 }));

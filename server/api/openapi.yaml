@@ -922,11 +922,11 @@ components:
           items: { $ref: '#/components/schemas/ToolAttachment' }
     ToolAttachment:
       type: object
-      required: [id, fileName, characterCount]
+      required: [id, fileName, byteCount]
       properties:
         id: { type: string, format: uuid }
         fileName: { type: string }
-        characterCount: { type: integer }
+        byteCount: { type: integer, description: The size of the text in UTF-8. }
     PhotoPrices:
       type: object
       description: The most that one photo can cost.

@@ -26,8 +26,8 @@ import (
 
 const (
 	connectTimeout = 10 * time.Second
-	// fakeFirstDeltaTimeout keeps the [timeout] marker quick to try.
-	fakeFirstDeltaTimeout = 8 * time.Second
+	// fakeFirstDeltaTimeout keeps the [timeout] marker quick to try, and still outlasts text recognition.
+	fakeFirstDeltaTimeout = 30 * time.Second
 	// stopTimeout keeps Ctrl-C quick while replies are streaming.
 	stopTimeout = 2 * time.Second
 )

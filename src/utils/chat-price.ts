@@ -1,3 +1,5 @@
+import { countBytes } from './text';
+
 const TOKENS_PER_UNIT = 1000;
 const BYTES_PER_TOKEN = 4;
 const TOKENS_PER_IMAGE = 1200;
@@ -10,7 +12,7 @@ export interface PricedModel {
 
 export interface PricedPrompt {
   text: string;
-  attachments: { kind: 'image' | 'document'; characterCount?: number }[];
+  attachments: { kind: 'image' | 'document'; byteCount?: number }[];
   /** The input and output of the previous reply, which the next call sends again. */
   historyTokens: number;
 }
@@ -21,9 +23,9 @@ export function getMinimumPrice(models: PricedModel[]): number {
 
 /** Returns the likely credits for answering `prompt` with each of `models`. The server sets the real price. */
 export function estimatePrice(models: PricedModel[], { text, attachments, historyTokens }: PricedPrompt): number {
-  let tokenCount = historyTokens + new TextEncoder().encode(text).length / BYTES_PER_TOKEN + TYPICAL_REPLY_TOKENS;
-  for (const { kind, characterCount = 0 } of attachments) {
-    tokenCount += kind === 'image' ? TOKENS_PER_IMAGE : characterCount / BYTES_PER_TOKEN;
+  let tokenCount = historyTokens + countBytes(text) / BYTES_PER_TOKEN + TYPICAL_REPLY_TOKENS;
+  for (const { kind, byteCount = 0 } of attachments) {
+    tokenCount += kind === 'image' ? TOKENS_PER_IMAGE : byteCount / BYTES_PER_TOKEN;
   }
   return models.reduce(
     (sum, { costPer1kTokens = 0, reservedInputTokens = 0 }) =>

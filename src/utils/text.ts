@@ -3,6 +3,10 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 const MAX_FILE_NAME_LENGTH = 50;
 
 /** Returns a file name that every file system accepts. */

@@ -9,7 +9,6 @@ import (
 	"errors"
 	"fmt"
 	"sync"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -99,7 +98,7 @@ func (s *Service) CreateAttachments(ctx context.Context, userID, id uuid.UUID, r
 			return api.ToolAttachments{}, err
 		}
 		attachments.Items = append(attachments.Items,
-			api.ToolAttachment{ID: attached.ID, FileName: attached.FileName, CharacterCount: utf8.RuneCountInString(attached.Text)})
+			api.ToolAttachment{ID: attached.ID, FileName: attached.FileName, ByteCount: len(attached.Text)})
 	}
 	return attachments, nil
 }

@@ -58,6 +58,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 variant="tag"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.2}
               >
                 {t(`common.tabs.${tab.name}`)}

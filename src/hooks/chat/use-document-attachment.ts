@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Document } from '@/services/api/generated';
 import { draftActions } from '@/state/chat/drafts';
+import { countBytes } from '@/utils/text';
 
 import { useImportDocument } from '../tools/use-import-document';
 import { useDescribeScannedPages, useRecognition } from '../tools/use-vision';
@@ -33,7 +34,7 @@ export function useDocumentAttachment(conversationId: string) {
     const { id, fileName, text, scannedPages } = await offerRecognition(imported);
     if (scannedPages.length > 0) showSnackbar({ message: describeScannedPages(scannedPages) });
     if (text === '') return;
-    const attachment = { id, kind: 'document' as const, fileName, characterCount: text.length };
+    const attachment = { id, kind: 'document' as const, fileName, byteCount: countBytes(text) };
     dispatch(draftActions.attachmentAdded({ conversationId, attachment }));
   }
 

@@ -5,8 +5,8 @@ import type { Attachment } from '@/services/api/generated';
 import { sessionEnded } from '../session';
 
 export interface DraftAttachment extends Attachment {
-  /** A document's size, for the price estimate. */
-  characterCount?: number;
+  /** A document's size in UTF-8, for the price estimate. */
+  byteCount?: number;
 }
 
 export interface Prompt {

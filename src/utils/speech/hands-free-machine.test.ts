@@ -60,6 +60,17 @@ describe('listening', () => {
     expect(reduceEvents(createResult(text), SILENCE).phase).toBe('idle');
   });
 
+  it.each(['Stop talking.', 'OK, stop stop', 'That’s all, thanks', 'Basta ya', '停一下吧'])(
+    'takes "%s" as a stop command',
+    (text) => {
+      expect(reduceEvents({ type: 'listenRequested' }, createResult(text), SILENCE).phase).toBe('idle');
+    },
+  );
+
+  it.each(['Stop signs in Spain', 'Cancel my subscription', 'Para qué sirve', 'OK'])('sends "%s"', (text) => {
+    expect(reduceEvents({ type: 'listenRequested' }, createResult(text), SILENCE).turn).toEqual({ command: text });
+  });
+
   it('ends a command at MAX_TRANSCRIPT_LENGTH', () => {
     expect(reduceEvents(createResult(`Hey Medley ${'word '.repeat(MAX_TRANSCRIPT_LENGTH / 4)}`)).phase).toBe(
       'thinking',
@@ -92,6 +103,20 @@ describe('speaking', () => {
     ['Take the tram.', 'take hey medley', 'listening'],
   ])('while saying "%s", hearing "%s" gives the phase %s', (sentence, heardText, expectedPhase) => {
     expect(reduceEvents(...createSpeakingEvents(sentence), createResult(heardText)).phase).toBe(expectedPhase);
+  });
+
+  it.each([
+    ['stop', 'idle'],
+    ['stop the oven take the tray out', 'speaking'],
+  ])('two sentences after "Stop the oven.", hearing "%s" gives the phase %s', (heardText, expectedPhase) => {
+    const state = reduceEvents(
+      ...createSpeakingEvents('Stop the oven.'),
+      { type: 'sentenceStarted', sentence: 'Take the tray out.' },
+      { type: 'sentenceStarted', sentence: 'Let it cool.' },
+      createResult(heardText),
+    );
+
+    expect(state.phase).toBe(expectedPhase);
   });
 
   it('takes a follow-up without the wake phrase', () => {

@@ -1,3 +1,4 @@
+import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { PermissionsAndroid, Platform } from 'react-native';
@@ -5,6 +6,7 @@ import BackgroundService from 'react-native-background-actions';
 
 import { splitSentences } from '@/utils/speech/sentences';
 
+import { enableSpeechInSilentMode } from './audio-session';
 import { deviceBackgroundListening } from './background-listening';
 import { createDeviceRecognizer } from './device-recognizer';
 import { createSpeechQueue } from './speech-queue';
@@ -34,6 +36,7 @@ jest.mock('expo-speech', () => ({
     { identifier: 'spanish', language: 'es-ES', quality: 'Enhanced' },
   ],
 }));
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
 jest.mock('react-native-background-actions', () => ({ start: jest.fn() }));
 
 function simulateAndroid(apiLevel: number) {
@@ -196,6 +199,12 @@ describe('synthesizer', () => {
     const voice = { id: 'preset', voiceIndex, pitch: 0.8 };
 
     expect(await captureNativeOptions({ voice })).toMatchObject({ voice: expectedVoice, pitch: 0.8 });
+  });
+
+  it('is audible in the silent mode of iOS', async () => {
+    await enableSpeechInSilentMode();
+
+    expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true }));
   });
 
   it('converts rate 2 to the scale of iOS', async () => {

@@ -10,6 +10,7 @@ import { photoPicker } from './photo-picker';
 import { playback } from './playback';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
+import { enableSpeechInSilentMode } from './speech/audio-session';
 import { deviceBackgroundListening } from './speech/background-listening';
 import { createDeviceRecognizer } from './speech/device-recognizer';
 import { createDeviceSynthesizer } from './speech/synthesizer';
@@ -17,9 +18,11 @@ import { deviceSystem } from './system';
 
 /** The services of a phone or tablet. */
 export function createDeviceServices(): Services {
+  const crashReporter = startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY);
+  enableSpeechInSilentMode().catch(crashReporter.reportError);
   return {
     billing: unavailableBilling,
-    crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
+    crashReporter,
     transport: createHttpTransport(),
     secureStorage: deviceSecureStorage,
     files: deviceFiles,

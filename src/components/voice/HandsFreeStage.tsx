@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, Text, View } from 'react-native';
+import { Pressable, ScrollView, Text, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -18,6 +18,8 @@ import { Waveform } from './Waveform';
 
 const CONTROL_SIZE = 64;
 const LONG_CAPTION_LENGTH = 80;
+/** A lower window has room for only two lines of the large caption. */
+const MIN_LARGE_CAPTION_WINDOW_HEIGHT = 660;
 
 interface StageProps {
   session: ReturnType<typeof useHandsFree>;
@@ -101,6 +103,7 @@ export function HandsFreeStage({ session, isOnDevice }: StageProps) {
 function Caption({ session, isOnDevice }: StageProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height: windowHeight } = useWindowDimensions();
   const { phase, transcript, turn, spokenSentences, replyFailure, isMuted } = session;
 
   /** Returns the caption in two parts: certain words, and provisional words or a prompt. */
@@ -119,8 +122,9 @@ function Caption({ session, isOnDevice }: StageProps) {
 
   const [certainText, provisionalText] = getCaptionParts();
   const isLong = certainText.length + provisionalText.length > LONG_CAPTION_LENGTH;
+  const isCompact = isLong || windowHeight < MIN_LARGE_CAPTION_WINDOW_HEIGHT;
   return (
-    <AppText testID="caption" align="center" style={[styles.caption, isLong && styles.longCaption]}>
+    <AppText testID="caption" align="center" style={[styles.caption, isCompact && styles.compactCaption]}>
       {certainText}
       <Text style={styles.provisional}>{provisionalText}</Text>
     </AppText>
@@ -161,7 +165,7 @@ const useStyles = createStyles(({ colors, typography }) => ({
     lineHeight: typography.title.lineHeight,
     letterSpacing: typography.heading.letterSpacing,
   },
-  longCaption: { fontSize: typography.subheading.fontSize, lineHeight: typography.subheading.lineHeight },
+  compactCaption: { fontSize: typography.subheading.fontSize, lineHeight: typography.subheading.lineHeight },
   provisional: { color: `${colors.onSurface}B8` },
   store: { alignSelf: 'center', marginBottom: spacing.xl },
   controls: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },

@@ -105,8 +105,9 @@ function watchSilence(store: AppStore): Cleanup {
   const selectCommand = (state: RootState) => getTranscriptText(selectVoice(state).handsFree.transcript);
 
   function selectKey(state: RootState) {
-    const { phase, recognitionId } = selectVoice(state).handsFree;
-    return phase === 'listening' && `${recognitionId} ${selectCommand(state)}`;
+    const { phase, recognitionId, commandIndex } = selectVoice(state).handsFree;
+    // A wake phrase changes only commandIndex, and must also restart the timeout.
+    return phase === 'listening' && `${recognitionId} ${commandIndex} ${selectCommand(state)}`;
   }
 
   return watchState(store, selectKey, () => {

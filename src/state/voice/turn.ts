@@ -6,7 +6,7 @@ import { stopReply } from '@/services/api/generated';
 import { i18n } from '@/services/i18n';
 import { createSpeechQueue, type SpeechQueue } from '@/services/speech/speech-queue';
 import type { Turn } from '@/utils/speech/hands-free-machine';
-import { createSentenceReader } from '@/utils/speech/sentences';
+import { createSentenceReader, splitSentences } from '@/utils/speech/sentences';
 
 import { draftActions, selectDraft } from '../chat/drafts';
 import { sendPrompt } from '../chat/replies';
@@ -36,6 +36,9 @@ export function answerTurn(turn: Turn, signal: AbortSignal): AppThunk<Promise<vo
       const code = getFailureCode(error);
       dispatch(voiceActions.replyFailed(code));
       queue.enqueue([i18n.t(`common.errors.${code}`)]);
+      if (error instanceof ApiFailure && code === 'provider_refusal') {
+        queue.enqueue(splitSentences(error.message, getSpeechNotices()));
+      }
       void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
     }
 

@@ -1,9 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { playHaptic } from '@/services/haptics';
+import { draftActions } from '@/state/chat/drafts';
 import { createThreadQuery } from '@/state/chat/queries';
 import { selectVoice, voiceActions, type HandsFreeChat } from '@/state/voice/slice';
 import type { HandsFreeEvent } from '@/utils/speech/hands-free-machine';
@@ -43,12 +44,21 @@ export function useHandsFree() {
     if (mode && (await confirmRecognition(mode))) sendEvent({ type: 'listenRequested' });
   }
 
-  const openChat = useEffectEvent(() => dispatch(voiceActions.chatOpened({ conversationId, modelId })));
+  // Closing the chat unmutes, which must not open the microphone on a return from the settings or the Store.
+  const wasMutedRef = useRef(false);
+  const openChat = useEffectEvent(() => {
+    if (wasMutedRef.current && handsFree.phase === 'idle') sendEvent({ type: 'muteChanged', isMuted: true });
+    dispatch(voiceActions.chatOpened({ conversationId, modelId }));
+  });
+  const closeChat = useEffectEvent(() => {
+    wasMutedRef.current = handsFree.isMuted;
+    dispatch(voiceActions.chatClosed());
+  });
   useEffect(() => {
     if (!isFocused) return;
     openChat();
-    return () => void dispatch(voiceActions.chatClosed());
-  }, [isFocused, dispatch]);
+    return () => closeChat();
+  }, [isFocused]);
 
   const shouldListen = params.listen === '1' && mode !== undefined && isFocused;
   const consumeListenParameter = useEffectEvent(() => {
@@ -67,8 +77,9 @@ export function useHandsFree() {
     replyFailure,
     model,
     canShowThread: hasThread || isAboveThread,
-    /** A tap ends a command early, and in every other phase interrupts and listens. */
+    /** A tap ends a command early, and in every other phase interrupts and listens. A muted reply only ends. */
     handleTap() {
+      if (handsFree.isMuted && handsFree.turn) return sendEvent({ type: 'cancelled' });
       if (handsFree.phase !== 'listening') return void startListening();
       sendEvent({ type: getTranscriptText(handsFree.transcript) === '' ? 'cancelled' : 'silenceElapsed' });
     },
@@ -79,6 +90,7 @@ export function useHandsFree() {
     chooseModel(id: string) {
       setModelId(id);
       dispatch(voiceActions.modelChosen(id));
+      if (isAboveThread) dispatch(draftActions.modelsChanged({ conversationId, changes: { modelId: id } }));
     },
     showThread() {
       if (isAboveThread && router.canGoBack()) router.back();

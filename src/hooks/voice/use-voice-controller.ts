@@ -1,6 +1,6 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -19,6 +19,7 @@ export function useVoiceController() {
   const services = useServices();
   const { dismissAll: dismissSheets } = useBottomSheetModal();
   const store = useAppStore();
+  const navigation = useNavigationContainerRef();
   const isWakePhraseEnabled = useQuery(settingsQuery).data?.wakeWordEnabled ?? false;
   const needsScreen = useAppSelector((state) => {
     const { handsFree, chat } = selectVoice(state);
@@ -41,6 +42,16 @@ export function useVoiceController() {
     if (!needsScreen) return;
     Keyboard.dismiss();
     dismissSheets();
-    router.navigate('/hands-free');
-  }, [needsScreen, dismissSheets]);
+    // The voice settings and the Store open above the hands-free screen, whose conversation then continues.
+    if (containsRoute(navigation.getRootState(), 'hands-free')) router.dismissTo('/hands-free');
+    else router.navigate('/hands-free');
+  }, [needsScreen, dismissSheets, navigation]);
+}
+
+interface RouteTree {
+  routes: { name: string; state?: RouteTree }[];
+}
+
+function containsRoute(tree: RouteTree | undefined, routeName: string): boolean {
+  return tree?.routes.some(({ name, state }) => name === routeName || containsRoute(state, routeName)) ?? false;
 }

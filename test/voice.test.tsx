@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { NO_SPEECH_TIMEOUT_MS, SILENCE_TIMEOUT_MS } from '@/constants/voice';
+import type { ChatRequest } from '@/services/api/generated';
 
 import { ErrorResponse, FakeEventStream } from './support/fake-api';
 import { createApi, renderApp } from './support/render-app';
@@ -47,6 +49,10 @@ async function renderVoice(options: VoiceOptions = {}) {
       stream.send('delta', { text });
       await advanceTime(100);
     },
+    async refuseReply(reason: string) {
+      stream.send('error', { code: 'provider_refusal', message: reason }).close();
+      await advanceTime(5000);
+    },
     async completeReply(text: string) {
       stream.send('done', { message: { ...reply, status: 'done', text }, creditBalance: 49 }).close();
       await advanceTime(1000);
@@ -79,6 +85,16 @@ describe('hands-free', () => {
     expect(api.listRequests('POST /chat').map(({ body }) => body)).toEqual([
       expect.objectContaining({ text: 'How long do carrots take', modelId: 'swift', isSpoken: true }),
     ]);
+  });
+
+  it('restarts the no-speech timeout on the wake phrase', async () => {
+    const { emitResult } = await renderVoice();
+    await advanceTime(NO_SPEECH_TIMEOUT_MS - 1000);
+
+    await emitResult('Hey Medley');
+    await advanceTime(2000);
+
+    expect(screen.getByText('Listening')).toBeOnTheScreen();
   });
 
   it('speaks the first sentence while the reply streams', async () => {
@@ -120,6 +136,15 @@ describe('hands-free', () => {
     expect(listSpokenTexts()).toEqual(['You don’t have enough credits.']);
   });
 
+  it('speaks the provider’s reason for a refusal', async () => {
+    const { sendCommand, refuseReply, listSpokenTexts } = await renderVoice();
+    await sendCommand('Question');
+
+    await refuseReply('That is unsafe.');
+
+    expect(listSpokenTexts().at(-1)).toBe('That is unsafe.');
+  });
+
   it('speaks the reason when offline', async () => {
     const { api, sendCommand, listSpokenTexts } = await renderVoice();
     api.isReachable = false;
@@ -135,6 +160,41 @@ describe('hands-free', () => {
     await pressButton('Mute');
 
     expect(recognizer.activeMode).toBeUndefined();
+  });
+
+  it('stays muted when a tap interrupts the reply', async () => {
+    const { sendCommand, sendDelta } = await renderVoice();
+    await sendCommand('Question');
+    await sendDelta('About forty minutes. Turn');
+    await pressButton('Mute');
+
+    await pressButton('Interrupt');
+
+    expect(screen.getByText('Microphone off')).toBeOnTheScreen();
+  });
+
+  it('stays muted on a return from the voice settings', async () => {
+    const { recognizer } = await renderVoice();
+    await pressButton('Mute');
+    await pressButton('Voice settings');
+
+    await act(async () => router.back());
+
+    expect(await screen.findByText('Microphone off')).toBeOnTheScreen();
+    expect(recognizer.activeMode).toBeUndefined();
+  });
+
+  it('continues its conversation after the wake phrase in the voice settings', async () => {
+    const { api, sendCommand, completeReply } = await renderVoice({ wakeWordEnabled: true });
+    await sendCommand('Question');
+    await completeReply('Yes.');
+    await pressButton('Voice settings');
+    api.on('POST /chat', () => new ErrorResponse(402, 'insufficient_credits'));
+
+    await sendCommand('Hey Medley, why?');
+
+    const [first, second] = api.listRequests('POST /chat').map(({ body }) => body as ChatRequest);
+    expect(second).toMatchObject({ text: 'Why?', conversationId: first?.conversationId });
   });
 
   it.each([true, false])('in the background, listens if and only if the service runs (%s)', async (isRunning) => {

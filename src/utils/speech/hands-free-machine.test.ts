@@ -1,6 +1,7 @@
 import {
   INITIAL_HANDS_FREE_STATE,
   MAX_TRANSCRIPT_LENGTH,
+  MAX_TURNS_PER_WAKE,
   reduceHandsFree,
   type HandsFreeEvent,
 } from './hands-free-machine';
@@ -134,4 +135,13 @@ describe('speaking', () => {
   it('does not listen for a follow-up while muted', () => {
     expect(reduceEvents(...createSpeakingEvents('Done.'), MUTE, REPLY_END).phase).toBe('idle');
   });
+});
+
+it('needs the wake phrase again after MAX_TURNS_PER_WAKE', () => {
+  const turn = [createResult('and then what'), SILENCE, REPLY_END];
+  const turns = Array.from({ length: MAX_TURNS_PER_WAKE }, () => turn).flat();
+
+  const state = reduceEvents({ type: 'listenRequested' }, ...turns);
+
+  expect(state).toMatchObject({ phase: 'idle', turnCount: MAX_TURNS_PER_WAKE });
 });

@@ -11,6 +11,9 @@ import {
 /** Continuous background speech has no silence, so a length also ends a command or discards an idle transcript. */
 export const MAX_TRANSCRIPT_LENGTH = 1000;
 
+/** Keeps a radio or a passenger from starting paid turns without end. */
+export const MAX_TURNS_PER_WAKE = 10;
+
 export type HandsFreePhase = 'idle' | 'listening' | 'thinking' | 'speaking';
 
 export type RecognitionFailure = 'permission' | 'language' | 'network' | 'unavailable';
@@ -28,6 +31,8 @@ export interface HandsFreeState {
   /** The command so far. */
   transcript: Transcript;
   turn?: Turn;
+  /** The turns since the last wake phrase or tap. */
+  turnCount: number;
   /** The sentences of the latest reply that have started. */
   spokenSentences: string[];
 }
@@ -46,6 +51,7 @@ export const INITIAL_HANDS_FREE_STATE: HandsFreeState = {
   recognitionId: 0,
   commandIndex: 0,
   transcript: EMPTY_TRANSCRIPT,
+  turnCount: 0,
   spokenSentences: [],
 };
 
@@ -53,7 +59,9 @@ export function reduceHandsFree(state: HandsFreeState, event: HandsFreeEvent): H
   const isListening = state.phase === 'listening';
   switch (event.type) {
     case 'listenRequested':
-      return isListening ? state : { ...enterPhase(state, 'listening'), isMuted: false, spokenSentences: [] };
+      return isListening
+        ? state
+        : { ...enterPhase(state, 'listening'), isMuted: false, turnCount: 0, spokenSentences: [] };
     case 'cancelled':
       return enterPhase(state, 'idle');
     case 'muteChanged':
@@ -70,8 +78,12 @@ export function reduceHandsFree(state: HandsFreeState, event: HandsFreeEvent): H
       return { ...state, phase: 'speaking', spokenSentences: [...state.spokenSentences, event.sentence] };
     case 'replyEnded':
       if (!state.turn) return state;
-      return enterPhase(state, event.allowsFollowUp && !state.isMuted ? 'listening' : 'idle');
+      return enterPhase(state, event.allowsFollowUp && canFollowUp(state) ? 'listening' : 'idle');
   }
+}
+
+function canFollowUp(state: HandsFreeState): boolean {
+  return !state.isMuted && state.turnCount < MAX_TURNS_PER_WAKE;
 }
 
 function enterPhase(state: HandsFreeState, phase: HandsFreePhase): HandsFreeState {
@@ -80,7 +92,7 @@ function enterPhase(state: HandsFreeState, phase: HandsFreePhase): HandsFreeStat
 }
 
 function startTurn(state: HandsFreeState, turn: Turn): HandsFreeState {
-  return { ...enterPhase(state, 'thinking'), turn, spokenSentences: [] };
+  return { ...enterPhase(state, 'thinking'), turn, turnCount: state.turnCount + 1, spokenSentences: [] };
 }
 
 /** Outside the listening phase, only the wake phrase and a stop word have an effect. */
@@ -89,7 +101,10 @@ function detectCommand(state: HandsFreeState, transcript: Transcript): HandsFree
   const isWakePhraseEcho = state.turn && findWakePhraseEnd(state.spokenSentences.join(' ')) !== undefined;
   if (!isWakePhraseEcho && findWakePhraseEnd(text) !== undefined) {
     // The recognizer keeps running, so that a question in the same breath is not cut.
-    return extendCommand({ ...state, phase: 'listening', turn: undefined, spokenSentences: [] }, transcript);
+    return extendCommand(
+      { ...state, phase: 'listening', turn: undefined, turnCount: 0, spokenSentences: [] },
+      transcript,
+    );
   }
   if (state.turn) return containsUserStop(text, state.spokenSentences) ? enterPhase(state, 'idle') : state;
   return text.length > MAX_TRANSCRIPT_LENGTH ? enterPhase(state, 'idle') : state;

@@ -58,6 +58,8 @@ export function createRuntime(services: Services): Runtime {
       dependencies.queryClient.clear();
     }
     store.dispatch(draftActions.draftsRestored());
+    // Saving is throttled, so the stored cache can lack the last changes before the app was closed.
+    await dependencies.queryClient.invalidateQueries({ refetchType: 'none' });
     stopPersisting = persistQueryClientSubscribe(persistence);
   }
 

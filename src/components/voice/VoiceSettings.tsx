@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { openHandsFree } from '@/hooks/voice/use-hands-free';
 import { useRequestMicrophone } from '@/hooks/voice/use-microphone';
 import { selectVoice, voiceActions } from '@/state/voice/slice';
-import { voicesQuery } from '@/state/voice/speech';
+import { voicesQuery } from '@/state/voice/speech-options';
 
 /** The Voice section of Settings. The Assistant section above it shows the loading and failure of the settings. */
 export function VoiceSection() {

@@ -17,7 +17,7 @@ import { useUpdateSettings } from '@/hooks/use-settings';
 import { useReadAloud } from '@/hooks/voice/use-read-aloud';
 import type { Voice } from '@/services/api/generated';
 import { settingsQuery } from '@/state/queries';
-import { voicesQuery } from '@/state/voice/speech';
+import { voicesQuery } from '@/state/voice/speech-options';
 
 import { SpeechRateRow, WakePhraseRow } from './VoiceSettings';
 

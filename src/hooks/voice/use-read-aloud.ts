@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { createSpeechQueue } from '@/services/speech/speech-queue';
 import { selectVoice, voiceActions, type Reading } from '@/state/voice/slice';
-import { getSpeechNotices, getSpeechOptions } from '@/state/voice/speech';
+import { getSpeechNotices } from '@/state/voice/speech';
+import { getSpeechOptions } from '@/state/voice/speech-options';
 import { splitSentences } from '@/utils/speech/sentences';
 
 import { useFeedback } from '../use-feedback';

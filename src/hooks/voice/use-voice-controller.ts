@@ -8,7 +8,8 @@ import { Keyboard } from 'react-native';
 import { settingsQuery } from '@/state/queries';
 import { startVoiceController } from '@/state/voice/controller';
 import { selectVoice, voiceActions } from '@/state/voice/slice';
-import { checkMicrophoneAccess, voicesQuery } from '@/state/voice/speech';
+import { checkMicrophoneAccess } from '@/state/voice/speech';
+import { voicesQuery } from '@/state/voice/speech-options';
 
 import { useServices } from '../use-services';
 import { useAppSelector, useAppStore } from '../use-store';

@@ -13,7 +13,8 @@ import { sendPrompt } from '../chat/replies';
 import { accountQuery, settingsQuery } from '../queries';
 import type { AppThunk } from '../store';
 import { selectCanDetectWakePhrase, selectVoice, voiceActions } from './slice';
-import { getSpeechNotices, getSpeechOptions } from './speech';
+import { getSpeechNotices } from './speech';
+import { getSpeechOptions } from './speech-options';
 
 /** Speaks the reply to `turn`, or the reason why it has none. Aborting `signal` interrupts it. */
 export function answerTurn(turn: Turn, signal: AbortSignal): AppThunk<Promise<void>> {

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { playHaptic } from '@/services/haptics';
 import { createSpeechQueue } from '@/services/speech/speech-queue';
 import { createThreadQuery, invalidateConversations } from '@/state/chat/queries';
-import { settingsQuery } from '@/state/queries';
+import { getSpeechOptions } from '@/state/voice/speech-options';
 import { getSpeechLocale } from '@/utils/speech/locale';
 import { splitSentences } from '@/utils/speech/sentences';
 
 import { useLanguage } from './use-language';
 import { useKeepScreenOn, useRuntime } from './use-runtime';
 import type { DictationResult } from '../services/dictation';
-import { voicesQuery } from '../state/queries';
 import {
   INITIAL_REPLY_STATE,
   startSpokenReply,
@@ -22,28 +21,21 @@ import {
   type SpokenReply,
 } from '../state/spoken-reply';
 
-function useSpeechLocale(): string {
-  return getSpeechLocale(useLanguage(), useLocales());
-}
-
-/** Returns the synthesizer with the voice and rate of the account's settings. */
-function useSpeaker(): Speaker {
+/** Returns a function that reads the account's current voice, rate and language. */
+function useGetSpeaker(): () => Speaker {
   const { t } = useTranslation();
-  const { services } = useRuntime();
-  const locale = useSpeechLocale();
-  const settings = useQuery(settingsQuery).data;
-  const voice = useQuery(voicesQuery).data?.find(({ id }) => id === settings?.voiceId);
-  return {
+  const { services, queryClient } = useRuntime();
+  return () => ({
     synthesizer: services.synthesizer,
-    options: { voice, rate: settings?.speechRate ?? 1, locale },
+    options: getSpeechOptions(queryClient),
     notices: { code: t('watch.speech.code'), formula: t('watch.speech.formula') },
-  };
+  });
 }
 
 /** Listens for one utterance from mount, and turns the microphone off on unmount. */
 export function useDictation(onResult: (result: DictationResult) => void) {
   const { dictation } = useRuntime().services;
-  const locale = useSpeechLocale();
+  const locale = getSpeechLocale(useLanguage(), useLocales());
   const [transcript, setTranscript] = useState('');
   const [volume, setVolume] = useState(0);
   useKeepScreenOn(true);
@@ -65,12 +57,12 @@ export function useDictation(onResult: (result: DictationResult) => void) {
 /** Sends `prompt` on mount, and streams and speaks its reply until unmount. */
 export function useSpokenReply(prompt: Prompt) {
   const queryClient = useQueryClient();
-  const speaker = useSpeaker();
+  const getSpeaker = useGetSpeaker();
   const [state, setState] = useState(INITIAL_REPLY_STATE);
   const replyRef = useRef<SpokenReply>(undefined);
   useKeepScreenOn(state.isActive);
 
-  const startReply = useEffectEvent(() => startSpokenReply(prompt, speaker, setState));
+  const startReply = useEffectEvent(() => startSpokenReply(prompt, getSpeaker(), setState));
   useEffect(() => {
     const reply = startReply();
     replyRef.current = reply;
@@ -86,11 +78,12 @@ export function useSpokenReply(prompt: Prompt) {
 
 /** Reads a stored reply aloud, until it ends, is toggled off or the screen closes. */
 export function useReadAloud(markdown: string) {
-  const speaker = useSpeaker();
+  const getSpeaker = useGetSpeaker();
   const [isReading, setIsReading] = useState(false);
   useKeepScreenOn(isReading);
 
   const startQueue = useEffectEvent(() => {
+    const speaker = getSpeaker();
     const queue = createSpeechQueue(speaker.synthesizer, speaker.options);
     queue.enqueue(splitSentences(markdown, speaker.notices));
     return queue;

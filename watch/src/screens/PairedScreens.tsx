@@ -1,6 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 
 import { modelsQuery, settingsQuery } from '@/state/queries';
+import { voicesQuery } from '@/state/voice/speech-options';
 
 import { HomeScreen } from './HomeScreen';
 import { ModelsScreen } from './ModelsScreen';
@@ -10,7 +11,6 @@ import { QueryFallback } from '../components/Notice';
 import { useChatModel } from '../hooks/use-chat-model';
 import { useNavigation } from '../hooks/use-navigation';
 import { useRuntime } from '../hooks/use-runtime';
-import { voicesQuery } from '../state/queries';
 
 /** Shows the current route, once the data that every screen reads is loaded or cached. */
 export function PairedScreens() {

@@ -102,6 +102,20 @@ test('a question asked offline is sent by Retry', async ({ guest, watch }) => {
   await expect(watch.getByText(REPLY_END)).toBeVisible();
 });
 
+test('a long reply scrolls to the sentence that is being spoken', async ({ guest, watch }) => {
+  await pairWatch(watch, guest);
+  await watch.goto('/listen');
+  await expectHeading(watch, 'Listening');
+  await watch.evaluate(() => (window.watchSpeech.synthesizer.msPerCharacter = 5));
+  await askByVoice(watch, 'Count to 200');
+  await expect.poll(async () => (await listUtterances(watch)).length).toBeGreaterThan(50);
+
+  await pressButton(watch, 'Stop');
+
+  const lastSentence = (await listUtterances(watch)).at(-1)!.text;
+  await expect(watch.getByText(lastSentence, { exact: true })).toBeInViewport();
+});
+
 test('Stop silences the reply', async ({ guest, watch }) => {
   await pairWatch(watch, guest);
   await watch.goto('/listen');

@@ -12,19 +12,35 @@ interface StageProps {
   text: string;
   /** Dims text that is only there until the real text arrives. */
   isPlaceholder?: boolean;
-  /** The position in `text` to keep in view, in [0, 1]. */
-  progress: number;
+  /** The index of the character in `text` to keep in view. */
+  visibleIndex: number;
   buttons: ReactNode;
 }
 
+/** Returns the vertical offset of the character at `index`, interpolated within its paragraph. */
+function getCharacterOffset(index: number, paragraphs: string[], heights: Record<number, number>): number {
+  let offset = 0;
+  let startIndex = 0;
+  for (const [paragraphIndex, { length }] of paragraphs.entries()) {
+    const height = heights[paragraphIndex] ?? 0;
+    if (index <= startIndex + length) return offset + (height * (index - startIndex)) / (length + 1);
+    offset += height;
+    startIndex += length + 1;
+  }
+  return offset;
+}
+
 /** The layout of listening and replying: a header, text that scrolls by whole lines, and fixed buttons. */
-export function Stage({ header, text, isPlaceholder, progress, buttons }: StageProps) {
+export function Stage({ header, text, isPlaceholder, visibleIndex, buttons }: StageProps) {
   const scrollRef = useRef<ScrollView>(null);
   const [availableHeight, setAvailableHeight] = useState(0);
-  const [textHeight, setTextHeight] = useState(0);
+  const [paragraphHeights, setParagraphHeights] = useState<Record<number, number>>({});
   const lineHeight = textStyles.body.lineHeight * useWindowDimensions().fontScale;
   const maxHeight = Math.max(Math.floor(availableHeight / lineHeight), 1) * lineHeight;
-  const scrollOffset = Math.floor((progress * textHeight) / lineHeight) * lineHeight;
+  const paragraphs = text.split('\n');
+  const lineIndex = Math.floor(getCharacterOffset(visibleIndex, paragraphs, paragraphHeights) / lineHeight);
+  // The previous line stays in view if there is room, because lineIndex is an estimate.
+  const scrollOffset = Math.max(lineIndex - (maxHeight > lineHeight ? 1 : 0), 0) * lineHeight;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: scrollOffset });
@@ -34,12 +50,18 @@ export function Stage({ header, text, isPlaceholder, progress, buttons }: StageP
     <View style={styles.stage}>
       {header}
       <View style={styles.body} onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}>
-        <ScrollView
-          ref={scrollRef}
-          style={[styles.text, { maxHeight }]}
-          onContentSizeChange={(_width, height) => setTextHeight(height)}
-        >
-          <WatchText color={isPlaceholder ? 'onSurfaceVariant' : 'onSurface'}>{text}</WatchText>
+        <ScrollView ref={scrollRef} style={[styles.text, { maxHeight }]}>
+          {paragraphs.map((paragraph, index) => (
+            <WatchText
+              key={index}
+              color={isPlaceholder ? 'onSurfaceVariant' : 'onSurface'}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setParagraphHeights((heights) => ({ ...heights, [index]: layout.height }))
+              }
+            >
+              {paragraph}
+            </WatchText>
+          ))}
         </ScrollView>
       </View>
       <ButtonRow>{buttons}</ButtonRow>

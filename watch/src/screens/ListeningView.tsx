@@ -67,7 +67,7 @@ function Microphone({ onResult, onCancel }: { onResult(result: DictationResult):
       }
       text={transcript || t('watch.talk.hint')}
       isPlaceholder={!transcript}
-      progress={1}
+      visibleIndex={transcript.length}
       buttons={
         <>
           <RoundButton icon="close" label={t('common.cancel')} onPress={onCancel} />

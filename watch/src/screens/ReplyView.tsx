@@ -7,8 +7,6 @@ import type { IconName } from '@/constants/icons';
 import { useModel } from '@/hooks/use-models';
 import { useIsOnline } from '@/hooks/use-online';
 import type { FailureCode } from '@/services/api/failure';
-import { closeInlineMarkup } from '@/utils/markdown/blocks';
-import { convertToPlainText } from '@/utils/markdown/plain-text';
 
 import { ModelsScreen } from './ModelsScreen';
 import { BackButton, RoundButton, type Action } from '../components/Buttons';
@@ -44,10 +42,8 @@ export function ReplyView(props: ReplyViewProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const model = useModel(prompt.modelId);
-  const { markdown, isActive, spokenLength, failure, stop } = useSpokenReply(prompt);
+  const { text, isActive, spokenIndex, failure, stop } = useSpokenReply(prompt);
   if (failure) return <FailedReply {...props} failure={failure} />;
-
-  const text = convertToPlainText(closeInlineMarkup(markdown));
 
   function getHeading() {
     if (isActive && !isOnline) return t('watch.talk.reconnecting');
@@ -64,7 +60,7 @@ export function ReplyView(props: ReplyViewProps) {
       }
       text={text || prompt.text}
       isPlaceholder={!text}
-      progress={spokenLength / Math.max(markdown.length, 1)}
+      visibleIndex={spokenIndex}
       buttons={
         <>
           {isActive ? (

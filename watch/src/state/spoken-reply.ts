@@ -4,8 +4,12 @@ import { streamReply } from '@/services/api/reply-stream';
 import { waitUntilOnline } from '@/services/connectivity';
 import { createSpeechQueue } from '@/services/speech/speech-queue';
 import type { SpeechOptions, Synthesizer } from '@/services/speech/synthesizer';
+import { closeInlineMarkup } from '@/utils/markdown/blocks';
+import { convertToPlainText } from '@/utils/markdown/plain-text';
 import { createSentenceReader } from '@/utils/speech/sentences';
 import type { SpeechNotices } from '@/utils/speech/speech-text';
+
+import { createSpeechCursor } from './speech-cursor';
 
 export interface Prompt extends Pick<ChatRequest, 'conversationId' | 'messageId' | 'modelId' | 'text'> {
   /** Asks for another reply to a prompt that the server has stored. */
@@ -25,11 +29,12 @@ export interface ReplyFailure {
 }
 
 export interface ReplyState {
-  markdown: string;
+  /** The reply so far, without markup or blank lines. */
+  text: string;
   /** The reply is still streaming or being spoken. */
   isActive: boolean;
-  /** The number of characters spoken before the current sentence. */
-  spokenLength: number;
+  /** The index in `text` that speech has reached. */
+  spokenIndex: number;
   failure?: ReplyFailure;
 }
 
@@ -40,7 +45,7 @@ export interface SpokenReply {
   close(): void;
 }
 
-export const INITIAL_REPLY_STATE: ReplyState = { markdown: '', isActive: true, spokenLength: 0 };
+export const INITIAL_REPLY_STATE: ReplyState = { text: '', isActive: true, spokenIndex: 0 };
 
 function createRequest({ replyId, ...request }: Prompt) {
   if (!replyId) return { path: '/chat', body: { ...request, isSpoken: true } };
@@ -57,25 +62,29 @@ export function startSpokenReply(prompt: Prompt, speaker: Speaker, onChange: (st
   let state = INITIAL_REPLY_STATE;
   let streamingReplyId: string | undefined;
   let isStopped = false;
-  let startedLength = 0;
 
   function updateState(changes: Partial<ReplyState>) {
     state = { ...state, ...changes };
     if (!controller.signal.aborted) onChange(state);
   }
 
-  const queue = createSpeechQueue(speaker.synthesizer, speaker.options, (sentence) => {
-    updateState({ spokenLength: startedLength });
-    startedLength += sentence.length;
-  });
+  const cursor = createSpeechCursor(speaker.options, (spokenIndex) => updateState({ spokenIndex }));
+  const queue = createSpeechQueue(speaker.synthesizer, speaker.options, (sentence) =>
+    cursor.followSentence(sentence, state.text),
+  );
+
+  function stopSpeech() {
+    queue.stop();
+    cursor.stop();
+  }
 
   function receiveText(markdown: string, isComplete: boolean) {
-    updateState({ markdown });
+    updateState({ text: convertToPlainText(closeInlineMarkup(markdown)).replace(/\s*\n/g, '\n') });
     queue.enqueue(reader.readSentences(markdown, isComplete));
   }
 
   function fail(failure: ReplyFailure) {
-    queue.stop();
+    stopSpeech();
     updateState({ failure, isActive: false });
   }
 
@@ -100,6 +109,7 @@ export function startSpokenReply(prompt: Prompt, speaker: Speaker, onChange: (st
     if (outcome.status === 'failed') return fail({ code: outcome.error.code, isStored: true });
     receiveText(outcome.message.text, true);
     await queue.waitUntilEmpty();
+    cursor.stop();
     updateState({ isActive: false });
   }
 
@@ -108,13 +118,13 @@ export function startSpokenReply(prompt: Prompt, speaker: Speaker, onChange: (st
   return {
     stop() {
       isStopped = true;
-      queue.stop();
+      stopSpeech();
       stopGeneration();
       updateState({ isActive: false });
     },
     close() {
       controller.abort();
-      queue.stop();
+      stopSpeech();
     },
   };
 }

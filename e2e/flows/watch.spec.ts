@@ -76,6 +76,17 @@ test('a follow-up continues a chat that the phone started', async ({ guest, watc
   ]);
 });
 
+test('Back from a thread returns to its row in the chat list', async ({ guest, watch }) => {
+  for (const text of ['Oldest', 'Second', 'Third', 'Fourth', 'Newest']) await guest.completeChat(text);
+  await pairWatch(watch, guest);
+  await watch.goto('/');
+  await pressButton(watch, /^Oldest/);
+
+  await pressButton(watch, 'Back');
+
+  await expect(watch.getByRole('button', { name: /^Oldest/ })).toBeInViewport();
+});
+
 test('a question for a locked model goes to the model chosen next', async ({ guest, watch }) => {
   await pairWatch(watch, guest, { modelId: 'sage' });
   await watch.goto('/listen');

@@ -1,5 +1,5 @@
-import { createContext, use, useState, type PropsWithChildren } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { createContext, use, useEffect, useRef, useState, type PropsWithChildren, type RefObject } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
 
@@ -12,10 +12,23 @@ const FADE_SIZE = 22;
 
 const ScrollOffsetContext = createContext(new Animated.Value(0));
 
+interface RoundListProps extends PropsWithChildren {
+  /** A scroll offset that outlives the list, so that the list reopens where it was left. */
+  savedOffsetRef?: RefObject<number>;
+}
+
 /** A scrolling column for a round screen. Its last item can reach the centre, where the screen is widest. */
-export function RoundList({ children }: PropsWithChildren) {
+export function RoundList({ savedOffsetRef, children }: RoundListProps) {
+  const scrollRef = useRef<ScrollView>(null);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], { useNativeDriver: true });
+  useEffect(() => {
+    if (!savedOffsetRef) return;
+    const listenerId = scrollOffset.addListener(({ value }) => (savedOffsetRef.current = value));
+    return () => scrollOffset.removeListener(listenerId);
+  }, [savedOffsetRef, scrollOffset]);
+  const restoreOffset = () =>
+    savedOffsetRef && scrollRef.current?.scrollTo({ y: savedOffsetRef.current, animated: false });
   const topFadeOpacity = scrollOffset.interpolate({
     inputRange: [0, FADE_SIZE],
     outputRange: [0, 1],
@@ -23,7 +36,13 @@ export function RoundList({ children }: PropsWithChildren) {
   });
   return (
     <ScrollOffsetContext value={scrollOffset}>
-      <Animated.ScrollView contentContainerStyle={styles.content} onScroll={onScroll} scrollEventThrottle={16}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        onLayout={restoreOffset}
+        contentContainerStyle={styles.content}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+      >
         {children}
       </Animated.ScrollView>
       <Animated.View style={[styles.fade, styles.topFade, { opacity: topFadeOpacity }]} />

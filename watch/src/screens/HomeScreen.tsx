@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +19,11 @@ import { WatchText } from '../components/WatchText';
 import { useChatModel } from '../hooks/use-chat-model';
 import { createNewChatRoute, type Navigation } from '../hooks/use-navigation';
 
-export function HomeScreen({ openRoute }: Pick<Navigation, 'openRoute'>) {
+interface HomeScreenProps extends Pick<Navigation, 'openRoute'> {
+  savedOffsetRef: RefObject<number>;
+}
+
+export function HomeScreen({ openRoute, savedOffsetRef }: HomeScreenProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const model = useChatModel();
@@ -26,7 +31,7 @@ export function HomeScreen({ openRoute }: Pick<Navigation, 'openRoute'>) {
   const conversations = query.data?.pages.flatMap((page) => page.items);
 
   return (
-    <RoundList>
+    <RoundList savedOffsetRef={savedOffsetRef}>
       <View style={styles.header}>
         <RoundButton
           isPrimary

@@ -1,4 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { modelsQuery, settingsQuery } from '@/state/queries';
 import { voicesQuery } from '@/state/voice/speech-options';
@@ -17,6 +18,7 @@ export function PairedScreens() {
   const { sessionStore } = useRuntime();
   const { route, openRoute, goBack } = useNavigation();
   const model = useChatModel();
+  const homeOffsetRef = useRef(0);
   const queries = useQueries({ queries: [settingsQuery, modelsQuery, voicesQuery] });
 
   const queryWithoutData = queries.find(({ data }) => !data);
@@ -24,7 +26,7 @@ export function PairedScreens() {
 
   switch (route.name) {
     case 'home':
-      return <HomeScreen openRoute={openRoute} />;
+      return <HomeScreen openRoute={openRoute} savedOffsetRef={homeOffsetRef} />;
     case 'models':
       return (
         <ModelsScreen

@@ -80,11 +80,14 @@ test('Back from a thread returns to its row in the chat list', async ({ guest, w
   for (const text of ['Oldest', 'Second', 'Third', 'Fourth', 'Newest']) await guest.completeChat(text);
   await pairWatch(watch, guest);
   await watch.goto('/');
-  await pressButton(watch, /^Oldest/);
+  const row = watch.getByRole('button', { name: /^Oldest/ });
+  await row.scrollIntoViewIfNeeded();
+  await expect(row).toBeInViewport();
+  await row.click();
 
   await pressButton(watch, 'Back');
 
-  await expect(watch.getByRole('button', { name: /^Oldest/ })).toBeInViewport();
+  await expect(row).toBeInViewport();
 });
 
 test('a question for a locked model goes to the model chosen next', async ({ guest, watch }) => {

@@ -76,6 +76,20 @@ test('a follow-up continues a chat that the phone started', async ({ guest, watc
   ]);
 });
 
+test('Back from a thread returns to its row in the chat list', async ({ guest, watch }) => {
+  for (const text of ['Oldest', 'Second', 'Third', 'Fourth', 'Newest']) await guest.completeChat(text);
+  await pairWatch(watch, guest);
+  await watch.goto('/');
+  const row = watch.getByRole('button', { name: /^Oldest/ });
+  await row.scrollIntoViewIfNeeded();
+  await expect(row).toBeInViewport();
+  await row.click();
+
+  await pressButton(watch, 'Back');
+
+  await expect(row).toBeInViewport();
+});
+
 test('a question for a locked model goes to the model chosen next', async ({ guest, watch }) => {
   await pairWatch(watch, guest, { modelId: 'sage' });
   await watch.goto('/listen');
@@ -100,6 +114,20 @@ test('a question asked offline is sent by Retry', async ({ guest, watch }) => {
   await pressButton(watch, 'Retry');
 
   await expect(watch.getByText(REPLY_END)).toBeVisible();
+});
+
+test('a long reply scrolls to the sentence that is being spoken', async ({ guest, watch }) => {
+  await pairWatch(watch, guest);
+  await watch.goto('/listen');
+  await expectHeading(watch, 'Listening');
+  await watch.evaluate(() => (window.watchSpeech.synthesizer.msPerCharacter = 5));
+  await askByVoice(watch, 'Count to 200');
+  await expect.poll(async () => (await listUtterances(watch)).length).toBeGreaterThan(50);
+
+  await pressButton(watch, 'Stop');
+
+  const lastSentence = (await listUtterances(watch)).at(-1)!.text;
+  await expect(watch.getByText(lastSentence, { exact: true })).toBeInViewport();
 });
 
 test('Stop silences the reply', async ({ guest, watch }) => {

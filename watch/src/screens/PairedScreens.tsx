@@ -1,6 +1,8 @@
 import { useQueries } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { modelsQuery, settingsQuery } from '@/state/queries';
+import { voicesQuery } from '@/state/voice/speech-options';
 
 import { HomeScreen } from './HomeScreen';
 import { ModelsScreen } from './ModelsScreen';
@@ -10,13 +12,13 @@ import { QueryFallback } from '../components/Notice';
 import { useChatModel } from '../hooks/use-chat-model';
 import { useNavigation } from '../hooks/use-navigation';
 import { useRuntime } from '../hooks/use-runtime';
-import { voicesQuery } from '../state/queries';
 
 /** Shows the current route, once the data that every screen reads is loaded or cached. */
 export function PairedScreens() {
   const { sessionStore } = useRuntime();
   const { route, openRoute, goBack } = useNavigation();
   const model = useChatModel();
+  const homeOffsetRef = useRef(0);
   const queries = useQueries({ queries: [settingsQuery, modelsQuery, voicesQuery] });
 
   const queryWithoutData = queries.find(({ data }) => !data);
@@ -24,7 +26,7 @@ export function PairedScreens() {
 
   switch (route.name) {
     case 'home':
-      return <HomeScreen openRoute={openRoute} />;
+      return <HomeScreen openRoute={openRoute} savedOffsetRef={homeOffsetRef} />;
     case 'models':
       return (
         <ModelsScreen

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { radius, spacing } from '@/constants/tokens';
-import { useSelectMessageMutation } from '@/hooks/chat/use-message-actions';
+import { useSelectMessageMutation } from '@/hooks/chat/use-message-mutations';
 import { useModel } from '@/hooks/use-models';
 import { useIsOnline } from '@/hooks/use-online';
 import { createStyles } from '@/hooks/use-theme';

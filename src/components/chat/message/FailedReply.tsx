@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { radius, spacing } from '@/constants/tokens';
-import { useReplyRequests } from '@/hooks/chat/use-message-actions';
+import { useReplyRequests } from '@/hooks/chat/use-message-mutations';
 import { useIsOnline } from '@/hooks/use-online';
 import { createStyles } from '@/hooks/use-theme';
 import type { Message, ModelInfo } from '@/services/api/generated';

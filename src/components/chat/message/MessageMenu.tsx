@@ -7,7 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { ModelSheet } from '@/components/common/ModelSheet';
 import { Sheet } from '@/components/common/Sheet';
 import { PlainInput } from '@/components/common/TextField';
-import { useReplyRequests, useReportReplyMutation, useStartEdit } from '@/hooks/chat/use-message-actions';
+import { useReplyRequests, useReportReplyMutation, useStartEdit } from '@/hooks/chat/use-message-mutations';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useModels } from '@/hooks/use-models';
 import { useIsOnline } from '@/hooks/use-online';

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
 import { SpeakButton } from '@/components/voice/VoiceButtons';
 import { sizes, spacing } from '@/constants/tokens';
-import { useReplyRequests } from '@/hooks/chat/use-message-actions';
+import { useReplyRequests } from '@/hooks/chat/use-message-mutations';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useIsOnline } from '@/hooks/use-online';
 import type { Message, ModelInfo } from '@/services/api/generated';

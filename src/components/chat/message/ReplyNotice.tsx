@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { spacing } from '@/constants/tokens';
-import { useReplyRequests } from '@/hooks/chat/use-message-actions';
+import { useReplyRequests } from '@/hooks/chat/use-message-mutations';
 import { useIsOnline } from '@/hooks/use-online';
 import type { Message, ModelInfo } from '@/services/api/generated';
 

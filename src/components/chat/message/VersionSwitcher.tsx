@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { sizes, spacing } from '@/constants/tokens';
-import { useSelectMessageMutation } from '@/hooks/chat/use-message-actions';
+import { useSelectMessageMutation } from '@/hooks/chat/use-message-mutations';
 import { useIsOnline } from '@/hooks/use-online';
 import type { Message } from '@/services/api/generated';
 

@@ -1,7 +1,6 @@
 // Fills the test login on a running dev server, through the same API client that the app uses.
 import { randomUUID } from 'node:crypto';
 
-
 import { connectApi } from '@/services/api/connection';
 import { readEventStream } from '@/services/api/event-stream';
 import {

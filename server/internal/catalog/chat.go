@@ -34,7 +34,7 @@ type Turn struct {
 }
 
 // Delta is a fragment of the answer, of the reasoning before it, or of both.
-// An empty Delta shows only that the provider is still responding.
+// An empty Delta is ignored, and does not extend a timeout.
 type Delta struct {
 	Text      string
 	Reasoning string

@@ -1,18 +1,39 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { setDeviceLanguage, setFontScale } from './device-settings';
 import { expect } from './fixtures';
 
 /** Lets sheets, fades and the theme change finish. */
 const SETTLE_MS = 600;
 
-/** Writes screenshots/<name>-light.png and -dark.png, and checks both for serious accessibility violations. */
+const PHONE = { width: 390, height: 844 };
+const DEFAULT_PROFILE = { viewport: PHONE, colorScheme: 'light', languageTag: 'en-US', fontScale: 1 } as const;
+
+/** The default profile is last, so that a test continues in it. */
+const DEVICE_PROFILES = {
+  'small-spanish': { ...DEFAULT_PROFILE, viewport: { width: 320, height: 640 }, languageTag: 'es-ES' },
+  'tablet-chinese': {
+    ...DEFAULT_PROFILE,
+    viewport: { width: 820, height: 1180 },
+    colorScheme: 'dark',
+    languageTag: 'zh-CN',
+  },
+  'large-text': { ...DEFAULT_PROFILE, fontScale: 2 },
+  dark: { ...DEFAULT_PROFILE, colorScheme: 'dark' },
+  light: DEFAULT_PROFILE,
+} as const;
+
+/** Writes screenshots/<name>-<profile>.png for each device profile, and checks light and dark with axe. */
 export async function captureScreen(page: Page, name: string) {
-  for (const colorScheme of ['dark', 'light'] as const) {
+  for (const [profileName, { viewport, colorScheme, languageTag, fontScale }] of Object.entries(DEVICE_PROFILES)) {
+    await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
+    await setDeviceLanguage(page, languageTag);
+    await setFontScale(page, fontScale);
     await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
-    await expectAccessible(page, `${name} in ${colorScheme}`);
+    await page.screenshot({ path: `screenshots/${name}-${profileName}.png` });
+    if (profileName === colorScheme) await expectAccessible(page, `${name} in ${colorScheme}`);
   }
 }
 

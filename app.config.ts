@@ -3,6 +3,12 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_COLOR = '#9333EA';
 const CAMERA_PERMISSION = 'Medley uses the camera for photos that you want to ask about or scan.';
 const WIDGET_DESCRIPTION = 'Opens Medley already listening.';
+const WIDGET_TEXTS = {
+  widget_talk_label: 'Talk',
+  widget_ask_label: 'Ask Medley',
+  widget_talk_description: WIDGET_DESCRIPTION,
+  widget_ask_description: WIDGET_DESCRIPTION,
+};
 
 const config: ExpoConfig = {
   name: 'Medley',
@@ -11,6 +17,8 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  // The texts that the system shows: permission prompts and the widget gallery.
+  locales: { es: './plugins/locales/es.json', 'zh-Hans': './plugins/locales/zh-Hans.json' },
   ios: { bundleIdentifier: 'app.medley', supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
     package: 'app.medley',
@@ -68,13 +76,14 @@ const config: ExpoConfig = {
       { speechRecognitionPermission: 'Medley turns what you say into text, for dictation and hands-free questions.' },
     ],
     './plugins/with-hands-free-service',
+    ['./plugins/with-widget-translations', WIDGET_TEXTS],
     [
       'react-native-android-widget',
       {
         widgets: [
           {
             name: 'Talk',
-            label: 'Talk',
+            label: '@string/widget_talk_label',
             description: WIDGET_DESCRIPTION,
             minWidth: '40dp',
             minHeight: '40dp',
@@ -85,7 +94,7 @@ const config: ExpoConfig = {
           },
           {
             name: 'Ask',
-            label: 'Ask Medley',
+            label: '@string/widget_ask_label',
             description: WIDGET_DESCRIPTION,
             minWidth: '180dp',
             minHeight: '56dp',
@@ -105,7 +114,7 @@ const config: ExpoConfig = {
         widgets: [
           {
             name: 'Talk',
-            displayName: 'Talk',
+            displayName: WIDGET_TEXTS.widget_talk_label,
             description: WIDGET_DESCRIPTION,
             supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryCircular'],
             contentMarginsDisabled: true,

@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { waitFor } from '@testing-library/react-native';
 
 import { connectApi } from '@/services/api/connection';
+import type { Message } from '@/services/api/generated';
 
 import { ErrorResponse, FakeApi, FakeEventStream } from './support/fake-api';
+import { createTurn } from './support/sample-data';
 import { startSpokenReply, type Prompt, type ReplyState } from '../watch/src/state/spoken-reply';
 
 const REPLY_ID = randomUUID();
@@ -27,6 +29,11 @@ function startReply(response: FakeEventStream | ErrorResponse, prompt = PROMPT) 
 
 function createStartedStream() {
   return new FakeEventStream().send('start', { id: REPLY_ID, messages: [] });
+}
+
+function createCompletedStream(overrides: Partial<Message>) {
+  const [message] = createTurn({ text: PROMPT.text }, overrides);
+  return createStartedStream().send('done', { message, creditBalance: 49 }).close();
 }
 
 // The streams stay open, and their idle timeouts must not outlive the tests.
@@ -52,6 +59,31 @@ it('stops a reply that the server accepts after Stop was pressed', async () => {
   stream.send('start', { id: REPLY_ID, messages: [] });
 
   await waitFor(() => expect(api.listRequests(`POST /messages/${REPLY_ID}/stop`)).toHaveLength(1));
+});
+
+it('stops a reply that the server accepts after the screen was left with Stop', async () => {
+  const stream = new FakeEventStream();
+  const { api, reply } = startReply(stream);
+
+  reply.stop();
+  reply.close();
+  stream.send('start', { id: REPLY_ID, messages: [] });
+
+  await waitFor(() => expect(api.listRequests(`POST /messages/${REPLY_ID}/stop`)).toHaveLength(1));
+});
+
+it('marks a reply whose generation was stopped', async () => {
+  const { states } = startReply(createCompletedStream({ status: 'stopped', text: 'First' }));
+
+  await waitFor(() => expect(states.at(-1)?.isStopped).toBe(true));
+});
+
+it('lists the sources under the text', async () => {
+  const sources = [{ url: 'https://www.example.com/trains', title: 'Night trains' }];
+
+  const { states } = startReply(createCompletedStream({ text: 'It leaves at ten [1].', sources }));
+
+  await waitFor(() => expect(states.at(-1)?.text).toBe('It leaves at ten [1].\n[1] example.com'));
 });
 
 it('reports a refused prompt as not stored', async () => {

@@ -24,7 +24,8 @@ export function createBrowserServices(): Services {
     secureStorage: browserSecureStorage,
     files: browserFiles,
     mediaFiles: browserMediaFiles,
-    playback,
+    // A browser refuses to play sound before a tap, and the preview's speech is silent too.
+    playback: { ...playback, playListeningCue: async () => undefined },
     audioSamples: browserAudioSamples,
     photoPicker,
     documentPicker,

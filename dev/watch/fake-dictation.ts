@@ -11,6 +11,8 @@ export interface FakeDictation extends Dictation {
   /** Reports `text` as the interim transcript. */
   hear(text: string): void;
   fail(failure: DictationFailure): void;
+  /** Returns the locale of the latest request. */
+  getLocale(): string | undefined;
 }
 
 declare global {
@@ -37,5 +39,6 @@ export function createFakeDictation(): FakeDictation {
     },
     finish: () => resolveResult?.(createDictationResult(transcript)),
     fail: (failure) => resolveResult?.({ failure }),
+    getLocale: () => request?.locale,
   };
 }

@@ -1,5 +1,5 @@
 /** The diameters of a small and a large round watch, in points. */
-export const WATCH_SIZES = [192, 227];
+export const WATCH_SIZES = [192, 227] as const;
 
 const FRAME_HTML = `
   <main style="display: grid; gap: 16px; justify-items: center; padding: 48px; font: 15px sans-serif">

@@ -2,6 +2,7 @@ import type { ConversationPage, ModelList, Settings, VoiceList } from '@/service
 
 import { openNewChat } from '../support/chat';
 import { disconnectApi, expect, pressButton, reconnectApi } from '../support/fixtures';
+import { failNextRequest } from '../support/requests';
 import { askByVoice, expectHeading, listUtterances, pairWatch, test } from '../support/watch';
 
 const QUESTION = 'How long do I boil an egg';
@@ -100,6 +101,33 @@ test('a question for a locked model goes to the model chosen next', async ({ gue
 
   await expect(watch.getByText(REPLY_END)).toBeVisible();
   await expectHeading(watch, 'Iris');
+});
+
+test('a question whose reply failed can go to another model', async ({ guest, watch }) => {
+  await pairWatch(watch, guest);
+  await failNextRequest(watch, '/chat');
+  await watch.goto('/listen');
+  await askByVoice(watch, QUESTION);
+
+  await pressButton(watch, /^Model: /);
+  await watch.getByRole('radio', { name: /^Iris/ }).click();
+
+  await expect(watch.getByText(REPLY_END)).toBeVisible();
+  await expectHeading(watch, 'Iris');
+});
+
+test('the tile listens in the language that the phone chose after the watch’s last use', async ({ guest, watch }) => {
+  await pairWatch(watch, guest);
+  await watch.goto('/');
+  await watch.waitForFunction(() =>
+    ['"uiLanguage"', '["models"]', '["voices"]'].every((key) => localStorage.getItem('queries')?.includes(key)),
+  );
+  const settings = await guest.requestJson<Settings>('GET', '/settings');
+  await guest.sendRequest('PUT', '/settings', { ...settings, uiLanguage: 'es' });
+
+  await watch.goto('/listen');
+
+  await expect.poll(() => watch.evaluate(() => window.watchSpeech?.dictation.getLocale())).toBe('es-ES');
 });
 
 test('a question asked offline is sent by Retry', async ({ guest, watch }) => {

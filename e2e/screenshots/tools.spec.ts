@@ -1,7 +1,7 @@
 import { findChromium } from '../../dev/scripts/chromium';
 import { drawPhoto } from '../support/chat';
-import { API_URL } from '../support/environment';
-import { chooseFiles, expect, pressButton, test } from '../support/fixtures';
+import { chooseFiles, disconnectApi, expect, pressButton, test } from '../support/fixtures';
+import { failNextRequest, stallRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 import { drawTextPhoto, getToolInput, importLease, openTool, runTool, setWordLimit } from '../support/tools';
 
@@ -71,9 +71,7 @@ test('progress and failures', async ({ page, guest: _guest }) => {
   await expect(page.getByText('2 of 3')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'tools/running');
   await pressButton(page, 'Back');
-  await page.setViewportSize({ width: 320, height: 640 });
-  await captureScreen(page, 'tools/running-narrow');
-  await page.setViewportSize({ width: 390, height: 844 });
+  await captureScreen(page, 'tools/running-card');
   await pressButton(page, /^Rewritten text/);
   await pressButton(page, 'Cancel');
   await expect(page.getByText(/^Cancelled after/)).toBeVisible();
@@ -102,14 +100,46 @@ test('camera and analysis', async ({ page, guest: _guest }) => {
   await expect(page.getByRole('button', { name: 'Remove page 1' })).toBeVisible();
   await captureScreen(page, 'tools/camera');
   await pressButton(page, 'Close');
+  await captureScreen(page, 'tools/camera-discard');
+  await pressButton(page, 'Discard');
 
   await pressButton(page, /^Analyze a photo/);
   await captureScreen(page, 'tools/analyze');
-  await page.route(`${API_URL}/analyze`, (route) => route.abort(), { times: 1 });
+  await failNextRequest(page, '/analyze');
   await chooseFiles(page, 'Choose from your photos', [await drawPhoto(page)]);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'tools/analyze-failed');
   await pressButton(page, 'Retry');
   await expect(page.getByRole('button', { name: 'Write about this' })).toBeVisible();
   await captureScreen(page, 'tools/analysis');
+});
+
+test('waiting and unavailable', async ({ page, guest: _guest }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
+  await openTool(page, 'Find');
+  await pressButton(page, 'Scan');
+  await pressButton(page, /^Use the camera/);
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await captureScreen(page, 'tools/camera-denied');
+  await pressButton(page, 'Close');
+
+  await failNextRequest(page, '/scans');
+  await pressButton(page, 'Scan');
+  await chooseFiles(page, /^Choose from your photos/, [await drawPhoto(page)]);
+  await expect(page.getByText('1 page hasn’t been read.')).toBeVisible();
+  await captureScreen(page, 'tools/scan-failed');
+  await pressButton(page, 'Discard');
+
+  await stallRequests(page, '/analyze');
+  await pressButton(page, /^Analyze a photo/);
+  await chooseFiles(page, 'Choose from your photos', [await drawPhoto(page)]);
+  await expect(page.getByText('Looking at your photo…')).toBeVisible();
+  await captureScreen(page, 'tools/analyzing');
+
+  await disconnectApi(page);
+  await page.goto('/tools');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'tools/offline');
 });

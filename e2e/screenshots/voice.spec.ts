@@ -46,7 +46,6 @@ test('hands-free phases', async ({ page, guest }) => {
   await emitSpeech(page, 'And parsnips?');
   await expect(page.getByRole('button', { name: 'Open the Store' })).toBeVisible();
   await pressButton(page, 'Mute');
-  await page.setViewportSize({ width: 320, height: 568 });
   await captureScreen(page, 'voice/muted-without-credits');
 });
 
@@ -78,7 +77,6 @@ test('voice settings and dictation', async ({ page, guest }) => {
   await page.getByRole('radio', { name: /^Warm/ }).click();
   await captureScreen(page, 'voice/settings');
 
-  await page.setViewportSize({ width: 320, height: 640 });
   await openThread(page, await guest.completeChat('hello'));
   await pressButton(page, 'Dictate');
   await expect(page.getByRole('button', { name: 'Stop dictating' })).toBeVisible();

@@ -1,18 +1,33 @@
 import type { Page } from '@playwright/test';
 
+import { setDeviceLanguage, setFontScale } from './device-settings';
 import { expect } from './fixtures';
 import { expectAccessible } from './screenshots';
 import { WATCH_SIZES } from '../../dev/watch/frame';
 
 const SETTLE_MS = 400;
 
-/** Writes screenshots/watch-<name>-<size>.png for each round screen, and checks its layout. */
+const [SMALL_SIZE, LARGE_SIZE] = WATCH_SIZES;
+const DEFAULT_PROFILE = { size: SMALL_SIZE, languageTag: 'en-US', fontScale: 1 };
+
+/** The default profile is last, so that a test continues in it. 1.24 is the largest text size of Wear OS. */
+const WATCH_PROFILES = {
+  large: { ...DEFAULT_PROFILE, size: LARGE_SIZE },
+  spanish: { ...DEFAULT_PROFILE, languageTag: 'es-ES' },
+  chinese: { ...DEFAULT_PROFILE, languageTag: 'zh-CN' },
+  'large-text': { ...DEFAULT_PROFILE, fontScale: 1.24 },
+  small: DEFAULT_PROFILE,
+};
+
+/** Writes screenshots/watch/<name>-<profile>.png for each profile, and checks its layout. */
 export async function captureWatch(watch: Page, name: string) {
-  for (const size of WATCH_SIZES.toReversed()) {
+  for (const [profileName, { size, languageTag, fontScale }] of Object.entries(WATCH_PROFILES)) {
     await watch.setViewportSize({ width: size, height: size });
+    await setDeviceLanguage(watch, languageTag);
+    await setFontScale(watch, fontScale);
     await watch.waitForTimeout(SETTLE_MS);
-    await watch.screenshot({ path: `screenshots/watch-${name}-${size}.png` });
-    expect.soft(await watch.evaluate(findLayoutProblems), `${name} at ${size}`).toEqual([]);
+    await watch.screenshot({ path: `screenshots/watch/${name}-${profileName}.png` });
+    expect.soft(await watch.evaluate(findLayoutProblems), `${name} in ${profileName}`).toEqual([]);
   }
   await expectAccessible(watch, name);
 }

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Pairing, PairingResult } from '@/services/api/generated';
 
 import type { ApiUser } from './api';
-import { API_URL, WATCH_PORT } from './environment';
+import { WATCH_PORT } from './environment';
 import { collectConsoleProblems, expect, test as phoneTest } from './fixtures';
 import { BUNDLE_TIMEOUT_MS, waitForBundle } from './wait-for-app';
 import type { Session } from '../../watch/src/state/session';
@@ -59,14 +59,4 @@ export async function askByVoice(watch: Page, text: string) {
 
 export function listUtterances(watch: Page) {
   return watch.evaluate(() => window.watchSpeech.synthesizer.utterances);
-}
-
-/** Answers the next request for `path` with an API error. */
-export async function failNextRequest(watch: Page, path: string) {
-  const response = {
-    status: 502,
-    json: { code: 'provider_error', message: '' },
-    headers: { 'Access-Control-Allow-Origin': '*' },
-  };
-  await watch.route(API_URL + path, (route) => route.fulfill(response), { times: 1 });
 }

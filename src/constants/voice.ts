@@ -1,4 +1,6 @@
 export const WAKE_PHRASE = 'Hey Medley';
+/** The wake phrase in Chinese characters, which a Chinese recognizer prefers to Latin letters. */
+export const CHINESE_WAKE_PHRASE = '嘿，梅德利';
 
 export const HANDS_FREE_URL = 'medley://hands-free';
 /** Opens the hands-free screen already listening. */

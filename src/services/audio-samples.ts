@@ -1,7 +1,7 @@
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
-import { getDocumentAsync } from 'expo-document-picker';
 import { useImperativeHandle, type ComponentType, type Ref } from 'react';
 
+import { pickFile, type PickedDocument } from './document-picker';
 import type { LocalFile } from './files';
 
 export interface RecorderHandle {
@@ -13,7 +13,7 @@ export interface RecorderHandle {
 /** The two sources of a music sample. */
 export interface AudioSamples {
   /** Returns undefined if the user cancels. */
-  pickFile(): Promise<(LocalFile & { byteCount?: number }) | undefined>;
+  pickFile(): Promise<PickedDocument | undefined>;
   requestMicrophone(): Promise<boolean>;
   /** Draws nothing. expo-audio gives a recorder only to a component, and releases it on unmount. */
   Recorder: ComponentType<{ ref: Ref<RecorderHandle> }>;
@@ -40,12 +40,7 @@ function Recorder({ ref }: { ref: Ref<RecorderHandle> }) {
 }
 
 export const audioSamples: AudioSamples = {
-  async pickFile() {
-    const [asset] = (await getDocumentAsync({ type: 'audio/*' })).assets ?? [];
-    if (!asset) return undefined;
-    const { uri, name, mimeType = 'application/octet-stream', size } = asset;
-    return { uri, name, mimeType, byteCount: size };
-  },
+  pickFile: () => pickFile(['audio/*']),
   requestMicrophone: async () => (await requestRecordingPermissionsAsync()).granted,
   Recorder,
   exportRecording: async (uri) => ({ uri, name: 'recording.m4a', mimeType: 'audio/mp4' }),

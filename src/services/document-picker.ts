@@ -23,11 +23,13 @@ export interface DocumentPicker {
   pickDocument(): Promise<PickedDocument | undefined>;
 }
 
-export const documentPicker: DocumentPicker = {
-  async pickDocument() {
-    const asset = (await getDocumentAsync({ type: MIME_TYPES })).assets?.[0];
-    if (!asset) return undefined;
-    const { uri, name, mimeType = 'application/octet-stream', size } = asset;
-    return { uri, name, mimeType, byteCount: size };
-  },
-};
+/** Returns a file:// copy of the chosen file, whose own URI may be content://, or undefined if the user cancels. */
+export async function pickFile(mimeTypes: string[]): Promise<PickedDocument | undefined> {
+  const asset = (await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true })).assets?.[0];
+  if (!asset) return undefined;
+  // Android reports an unknown type or size as null.
+  const { uri, name, mimeType, size } = asset;
+  return { uri, name, mimeType: mimeType ?? 'application/octet-stream', byteCount: size ?? undefined };
+}
+
+export const documentPicker: DocumentPicker = { pickDocument: () => pickFile(MIME_TYPES) };

@@ -2,6 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as Sharing from 'expo-sharing';
 
+const USER_DIRECTORY_NAME = 'user';
+/** The cache directories in which Expo's modules leave picked documents, photos and recordings. */
+const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Camera', 'Audio', 'ExpoAudio'];
+
 export interface LocalFile {
   uri: string;
   name: string;
@@ -24,7 +28,7 @@ export interface Files {
 
 /** Returns the directory that deleteCachedFiles empties. */
 export function getUserCacheDirectory(): Directory {
-  const directory = new Directory(Paths.cache, 'user');
+  const directory = new Directory(Paths.cache, USER_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return directory;
 }
@@ -40,7 +44,10 @@ export const deviceFiles: Files = {
     await Sharing.shareAsync(file.uri, { mimeType });
   },
   async deleteCachedFiles() {
-    getUserCacheDirectory().delete();
+    for (const name of [USER_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

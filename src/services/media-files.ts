@@ -71,8 +71,11 @@ async function renderFirstFrame(videoUri: string): Promise<File> {
     await player.replaceAsync(videoUri);
     const [frame] = await player.generateThumbnailsAsync(0, { maxWidth: POSTER_WIDTH });
     if (!frame) throw new Error('video has no frame at time 0');
-    const image = await ImageManipulator.manipulate(frame).renderAsync();
-    return new File((await image.saveAsync()).uri);
+    const context = ImageManipulator.manipulate(frame);
+    const image = await context.renderAsync();
+    const { uri } = await image.saveAsync();
+    for (const sharedObject of [image, context, frame]) sharedObject.release();
+    return new File(uri);
   } finally {
     player.release();
   }

@@ -1,7 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, type ComponentType } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 
 const STATUS_INTERVAL_MS = 200;
 
@@ -26,6 +26,8 @@ interface VideoPlayerProps {
 export interface Playback {
   /** Returns a paused player, which rewinds when it reaches the end. */
   createAudioPlayer(uri: string, onStatus: (status: AudioStatus) => void): AudioPlayer;
+  /** Plays the tone that says that the microphone is listening, without interrupting recognition. */
+  playListeningCue(): Promise<void>;
   /** Loops a clip with the system's controls. It starts muted. */
   VideoPlayer: ComponentType<VideoPlayerProps>;
 }
@@ -49,6 +51,17 @@ function VideoPlayer({ uri, label, style }: VideoPlayerProps) {
   );
 }
 
+let cuePlayer: ReturnType<typeof createAudioPlayer> | undefined;
+
+async function playListeningCue() {
+  // Android would take the audio focus from the recognizer. On iOS, setting a mode would end its recording.
+  if (Platform.OS === 'android')
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  cuePlayer ??= createAudioPlayer(require('../../assets/listening-cue.wav'), { keepAudioSessionActive: true });
+  await cuePlayer.seekTo(0);
+  cuePlayer.play();
+}
+
 export const playback: Playback = {
   createAudioPlayer(uri, onStatus) {
     const player = createAudioPlayer(uri, { updateInterval: STATUS_INTERVAL_MS });
@@ -69,9 +82,12 @@ export const playback: Playback = {
       release() {
         subscription.remove();
         player.pause();
+        // remove only unregisters the player. release frees its decoder.
         player.remove();
+        player.release();
       },
     };
   },
+  playListeningCue,
   VideoPlayer,
 };

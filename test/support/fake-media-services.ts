@@ -26,6 +26,7 @@ export function createFakeMediaServices(): Pick<Services, 'mediaFiles' | 'playba
         seekTo: jest.fn(async () => undefined),
         release: jest.fn(),
       })),
+      playListeningCue: jest.fn(async () => undefined),
       VideoPlayer: () => null,
     },
     audioSamples: {

@@ -31,7 +31,7 @@ export function RecordingDialog({ onRecorded, onClose }: RecordingDialogProps) {
   const [isBusy, setIsBusy] = useState(false);
   const elapsedSeconds = useElapsedSeconds(startTime);
   const isRecording = startTime !== undefined;
-  useHoldMicrophone();
+  useHoldMicrophone(true);
 
   function showRecordingFailure() {
     showSnackbar({ message: t('create.sample.recordingFailed') });

@@ -14,6 +14,7 @@ import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { spacing } from '@/constants/tokens';
+import { useBackHandler } from '@/hooks/use-back-handler';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useAppDispatch } from '@/hooks/use-store';
 import type { LibraryFilter } from '@/services/api/generated';
@@ -35,6 +36,7 @@ export function LibraryScreen() {
   const [typedText, setTypedText] = useState<string>();
   const searchText = useDebouncedValue(typedText?.trim() ?? '', SEARCH_DELAY_MS);
   const isSearching = typedText !== undefined;
+  useBackHandler(isSearching && isFocused, () => setTypedText(undefined));
 
   useEffect(() => {
     if (isFocused) dispatch(creationActions.libraryOpened());

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/common/Touchable';
 import type { IconName } from '@/constants/icons';
 import type { MediaKind } from '@/constants/media';
 import { radius, spacing } from '@/constants/tokens';
+import { OPERATION_ICONS } from '@/constants/tools';
 import { openLibraryItem } from '@/hooks/library/navigation';
 import { createStyles } from '@/hooks/use-theme';
 import type { LibraryItem, LibraryItemType } from '@/services/api/generated';
@@ -24,11 +25,11 @@ const COVERS: Record<LibraryItemType, { kind: MediaKind } | { icon: IconName }> 
   video: { kind: 'video' },
   music: { kind: 'music' },
   sfx: { kind: 'sfx' },
-  rewrite: { icon: 'pencil-outline' },
-  translate: { icon: 'translate' },
-  grammar: { icon: 'spellcheck' },
-  summarize: { icon: 'text-short' },
-  find: { icon: 'text-search' },
+  rewrite: { icon: OPERATION_ICONS.rewrite },
+  translate: { icon: OPERATION_ICONS.translate },
+  grammar: { icon: OPERATION_ICONS.grammar },
+  summarize: { icon: OPERATION_ICONS.summarize },
+  find: { icon: OPERATION_ICONS.find },
 };
 
 export function LibraryTile({ item, now }: { item: LibraryItem; now: number }) {

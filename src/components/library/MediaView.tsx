@@ -16,6 +16,7 @@ import { useCachedFile } from '@/hooks/library/use-cached-file';
 import { useIsOnline } from '@/hooks/use-online';
 import { useServices } from '@/hooks/use-services';
 import { createStyles } from '@/hooks/use-theme';
+import { useHoldMicrophone } from '@/hooks/voice/use-microphone';
 import type { MediaJob } from '@/services/api/generated';
 import { getMediaKind } from '@/utils/media';
 
@@ -40,6 +41,7 @@ export function MediaView({ job, isRefreshing, onRefresh }: MediaViewProps) {
   const isFocused = useIsFocused();
   const file = useCachedFile(job.outputUrl);
   const kind = getMediaKind(job.type);
+  useHoldMicrophone(kind === 'video' && isFocused);
 
   function retryDownload() {
     onRefresh();
@@ -48,7 +50,7 @@ export function MediaView({ job, isRefreshing, onRefresh }: MediaViewProps) {
 
   if (file.isError && !file.isFetching && !isRefreshing) {
     return (
-      <View style={[styles.frame, styles.notice]}>
+      <View style={styles.notice}>
         <Icon name={isOnline ? 'alert-circle-outline' : 'wifi-off'} />
         <AppText color="onSurfaceVariant" align="center">
           {t(isOnline ? 'common.loadFailed' : 'common.notSavedMessage')}
@@ -60,7 +62,7 @@ export function MediaView({ job, isRefreshing, onRefresh }: MediaViewProps) {
   if (kind === 'image') return <ZoomableImage job={job} uri={file.data} />;
   if (!file.data) {
     return (
-      <View style={[styles.frame, styles.notice]}>
+      <View style={[styles.frame, styles.centered]}>
         <ActivityIndicator aria-label={t('common.loading')} />
       </View>
     );
@@ -114,7 +116,14 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceVariant,
   },
-  notice: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  notice: {
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xxl,
+    borderRadius: radius.card,
+    backgroundColor: colors.surfaceVariant,
+  },
   video: { backgroundColor: colors.mediaBackground },
   fill: { width: '100%', height: '100%' },
   zoomBadge: {

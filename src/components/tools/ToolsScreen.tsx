@@ -9,7 +9,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen, ScrollContent } from '@/components/common/Screen';
 import { useToolForm } from '@/hooks/tools/use-tool-form';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectOperation, selectUnseenRunId } from '@/state/tools/slice';
+import { selectOperation, selectUnseenRunIds } from '@/state/tools/slice';
 
 import { ToolForm } from './form/ToolForm';
 import { InputCard } from './input/InputCard';
@@ -19,7 +19,7 @@ import { UnseenRunCard } from './UnseenRunCard';
 export function ToolsScreen() {
   const { t } = useTranslation();
   const operation = useAppSelector(selectOperation);
-  const unseenRunId = useAppSelector(selectUnseenRunId);
+  const unseenRunIds = useAppSelector(selectUnseenRunIds);
   const form = useToolForm(operation);
   return (
     <Screen
@@ -40,7 +40,9 @@ export function ToolsScreen() {
     >
       <ScrollContent>
         <OperationPicker operation={operation} />
-        {unseenRunId && <UnseenRunCard runId={unseenRunId} />}
+        {unseenRunIds.map((runId) => (
+          <UnseenRunCard key={runId} runId={runId} />
+        ))}
         <InputCard operation={operation} />
         <ToolForm operation={operation} form={form} />
         <RowCard>

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -7,14 +8,23 @@ import { ListRow } from '@/components/common/ListRow';
 import { sizes } from '@/constants/tokens';
 import { OPERATION_ICONS } from '@/constants/tools';
 import { openResult } from '@/hooks/tools/use-tool-form';
+import { useAppDispatch } from '@/hooks/use-store';
 import { getFailureCode } from '@/services/api/failure';
 import { createToolRunQuery } from '@/state/tools/queries';
+import { toolActions } from '@/state/tools/slice';
 
 /** Leads back to a run that the user left before it ended. */
 export function UnseenRunCard({ runId }: { runId: string }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { data: run, error } = useQuery(createToolRunQuery(runId));
-  if (!run || getFailureCode(error) === 'not_found') return null;
+  const isDeleted = getFailureCode(error) === 'not_found';
+
+  useEffect(() => {
+    if (isDeleted) dispatch(toolActions.runSeen(runId));
+  }, [isDeleted, runId, dispatch]);
+
+  if (!run) return null;
   return (
     <RowCard>
       <ListRow

@@ -5,6 +5,7 @@ import type { AudioPlayer, AudioStatus } from '@/services/playback';
 
 import { useShowFailure } from '../use-failure';
 import { useServices } from '../use-services';
+import { useHoldMicrophone } from '../voice/use-microphone';
 
 /** Plays the audio at uri. It pauses when its screen loses focus. */
 export function useAudioPlayer(uri: string | undefined) {
@@ -13,6 +14,7 @@ export function useAudioPlayer(uri: string | undefined) {
   const isFocused = useIsFocused();
   const playerRef = useRef<AudioPlayer>(undefined);
   const [status, setStatus] = useState<AudioStatus>({ isPlaying: false, positionSeconds: 0 });
+  useHoldMicrophone(status.isPlaying);
 
   useEffect(() => {
     if (!uri) return undefined;

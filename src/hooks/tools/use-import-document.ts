@@ -57,7 +57,8 @@ function findRefusalCause(error: unknown, fileName: string) {
   switch (getFailureCode(error)) {
     case 'unsupported_format':
       if (/\.(doc|xls|ppt)$/i.test(fileName)) return 'legacy';
-      return /\.(pdf|docx|xlsx|pptx|txt)$/i.test(fileName) ? 'corrupt' : 'unsupported';
+      if (/\.(txt|md|csv)$/i.test(fileName)) return 'encoding';
+      return /\.(pdf|docx|xlsx|pptx)$/i.test(fileName) ? 'corrupt' : 'unsupported';
     case 'password_protected':
       return 'password';
     case 'empty_document':

@@ -8,12 +8,10 @@ import { scanPhoto } from '@/services/api/generated';
 import type { Photo } from '@/services/photo-picker';
 import { accountQuery } from '@/state/queries';
 import { VISION_TIMEOUT_MS } from '@/state/tools/queries';
-import { toolActions } from '@/state/tools/slice';
 
 import { useShowFailure } from '../use-failure';
 import { useFeedback } from '../use-feedback';
 import { useUploadFile } from '../use-photos';
-import { useAppDispatch } from '../use-store';
 import { useVision } from './use-vision';
 
 interface Page {
@@ -22,10 +20,9 @@ interface Page {
   photo: Photo;
 }
 
-/** Adds the text of photos to the input, in order. After a failure the unread pages wait for a retry. */
-export function useScan() {
+/** Reads the text of photos, in order. After a failure the unread pages wait for a retry. */
+export function useScan(onPageRead: (text: string) => void) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
   const uploadFile = useUploadFile();
   const showFailure = useShowFailure();
@@ -36,7 +33,7 @@ export function useScan() {
   async function readPage({ id, photo }: Page) {
     const upload = await uploadFile(photo);
     await scanPhoto({ body: { id, uploadId: upload.id }, timeout: VISION_TIMEOUT_MS }).then(
-      ({ data }) => dispatch(toolActions.pageScanned(data.text)),
+      ({ data }) => onPageRead(data.text),
       (error: unknown) => {
         if (getFailureCode(error) !== 'empty_document') throw error;
         showSnackbar({ message: t('tools.scan.noText') });

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod/v3';
 
 import { MAX_QUERY_LENGTH } from '@/constants/tools';
@@ -78,6 +79,7 @@ export function useToolForm(operation: ToolOperation) {
     isStarting,
     canRun: isOnline && !!request && isPriced && !problem,
     submitForm: handleSubmit(() => {
+      Keyboard.dismiss();
       if (request && model && checkAccess([model], price ?? 0)) startRun(request);
     }),
   };

@@ -9,7 +9,7 @@ import { useFeedback } from '../use-feedback';
 import { useAppSelector, useAppStore } from '../use-store';
 import { useImportDocument } from './use-import-document';
 
-/** The input of the Tools tab, and the ways to fill it other than a scan. */
+/** The input of the Tools tab, and the ways to fill it. */
 export function useToolInput() {
   const { t } = useTranslation();
   const store = useAppStore();
@@ -30,6 +30,14 @@ export function useToolInput() {
     replaceInput(createDocumentInput(imported)),
   );
 
+  /** A scanned page follows the text so far, and replaces an unedited document. */
+  function addScannedPage(pageText: string) {
+    const current = selectToolInput(store.getState());
+    if (current.text.trim() === '' || (current.document && !current.document.isEdited))
+      replaceInput({ text: pageText });
+    else store.dispatch(toolActions.inputReplaced({ text: `${current.text.trimEnd()}\n\n${pageText}` }));
+  }
+
   async function pasteText() {
     const pastedText = await Clipboard.getStringAsync().catch(() => '');
     if (pastedText.trim() === '') showSnackbar({ message: t('tools.input.emptyClipboard') });
@@ -44,6 +52,7 @@ export function useToolInput() {
     importingFileName,
     editText: (editedText: string) => store.dispatch(toolActions.textEdited(editedText)),
     clearInput: () => replaceInput(EMPTY_INPUT),
+    addScannedPage,
     pasteText,
     pickDocument,
   };

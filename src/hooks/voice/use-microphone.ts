@@ -59,13 +59,14 @@ export function useConfirmRecognition(): (mode: RecognitionMode) => Promise<bool
   };
 }
 
-/** Pauses the wake phrase for as long as the calling component is mounted. */
-export function useHoldMicrophone() {
+/** Pauses the wake phrase while isHeld. On iOS, playback and recording each replace the recognizer's audio session. */
+export function useHoldMicrophone(isHeld: boolean) {
   const dispatch = useAppDispatch();
   useEffect(() => {
+    if (!isHeld) return;
     dispatch(voiceActions.microphoneHeld());
     return () => void dispatch(voiceActions.microphoneReleased());
-  }, [dispatch]);
+  }, [isHeld, dispatch]);
 }
 
 /** Returns the microphone level in [0, 1]. It animates without rendering. */

@@ -17,7 +17,10 @@ import { useAppDispatch, useAppSelector } from '../use-store';
 export function useReadAloud(reading: Reading) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isReading = useAppSelector((state) => selectVoice(state).reading?.markdown === reading.markdown);
+  const isReading = useAppSelector((state) => {
+    const current = selectVoice(state).reading;
+    return current?.markdown === reading.markdown && current.sourceId === reading.sourceId;
+  });
   return {
     isReading,
     label: t(isReading ? 'voice.read.stop' : 'voice.read.start'),

@@ -6,10 +6,16 @@ import {
 } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
-import { WAKE_PHRASE } from '@/constants/voice';
+import { CHINESE_WAKE_PHRASE, WAKE_PHRASE } from '@/constants/voice';
 import type { RecognitionFailure } from '@/utils/speech/hands-free-machine';
 import { getLanguageCode, getSpeechLocale } from '@/utils/speech/locale';
-import { EMPTY_TRANSCRIPT, getTranscriptText, joinSpeech, type Transcript } from '@/utils/speech/transcript';
+import {
+  EMPTY_TRANSCRIPT,
+  getTranscriptText,
+  joinSpeech,
+  removeLeadingWords,
+  type Transcript,
+} from '@/utils/speech/transcript';
 
 import type { MicrophonePermission, RecognitionListener, RecognitionMode, Recognizer } from './recognizer';
 
@@ -34,16 +40,22 @@ const OPTIONS: ExpoSpeechRecognitionOptions = {
   interimResults: true,
   maxAlternatives: 1,
   addsPunctuation: true,
-  contextualStrings: [WAKE_PHRASE],
+  contextualStrings: [WAKE_PHRASE, CHINESE_WAKE_PHRASE],
   volumeChangeEventOptions: { enabled: true, intervalMillis: 100 },
-  iosVoiceProcessingEnabled: true,
-  // The library's default mode, `measurement`, makes playback quiet.
-  iosCategory: {
-    category: 'playAndRecord',
-    categoryOptions: ['defaultToSpeaker', 'allowBluetooth', 'mixWithOthers'],
-    mode: 'default',
-  },
 };
+
+/** Echo cancellation lowers the volume of other apps, and a Bluetooth microphone reduces them to call quality. */
+function getIosAudioOptions(isPassive = false): ExpoSpeechRecognitionOptions {
+  return {
+    iosVoiceProcessingEnabled: !isPassive,
+    iosCategory: {
+      category: 'playAndRecord',
+      categoryOptions: ['defaultToSpeaker', 'mixWithOthers', isPassive ? 'allowBluetoothA2DP' : 'allowBluetooth'],
+      // The library's default mode, `measurement`, makes playback quiet.
+      mode: 'default',
+    },
+  };
+}
 
 /** One call of `listen`. It spans several native runs, because the system ends a run at will. */
 interface Session {
@@ -67,8 +79,13 @@ export function createDeviceRecognizer(): Recognizer {
     runState = session ? 'running' : 'inactive';
     if (!session) return;
     session.runStartTime = Date.now();
-    const { locale, isOnDevice } = session.mode;
-    nativeRecognizer.start({ ...OPTIONS, lang: locale, requiresOnDeviceRecognition: isOnDevice });
+    const { locale, isOnDevice, isPassive } = session.mode;
+    nativeRecognizer.start({
+      ...OPTIONS,
+      ...getIosAudioOptions(isPassive),
+      lang: locale,
+      requiresOnDeviceRecognition: isOnDevice,
+    });
   }
 
   function scheduleRun(delayMs: number) {
@@ -160,12 +177,15 @@ export function createDeviceRecognizer(): Recognizer {
   };
 }
 
-/** A result is either the next segment or the whole run so far, depending on the system's version. */
+/** On Android a result is the next segment. On iOS it can instead be the whole run so far, repunctuated. */
 function applyResult(transcript: Transcript, { results, isFinal }: ExpoSpeechRecognitionResultEvent): Transcript {
   const text = results[0]?.transcript.trim();
   if (!text) return transcript;
-  const { finalText } = transcript;
-  const segment = text.startsWith(finalText) ? text.slice(finalText.length).trim() : text;
+  const { finalText, interimText } = transcript;
+  const isIos = Platform.OS === 'ios';
+  // When a run ends, iOS 18 can repeat its last segment as a final result.
+  if (isIos && isFinal && interimText === '' && finalText.endsWith(text)) return transcript;
+  const segment = isIos ? removeLeadingWords(text, finalText) : text;
   return isFinal ? { finalText: joinSpeech(finalText, segment), interimText: '' } : { finalText, interimText: segment };
 }
 

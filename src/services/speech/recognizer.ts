@@ -9,6 +9,8 @@ export interface RecognitionMode {
   locale: string;
   /** If false, audio can go to the operating system's vendor. */
   isOnDevice: boolean;
+  /** Only waits for the wake phrase, and leaves the audio of other apps unchanged. */
+  isPassive?: boolean;
 }
 
 export interface RecognitionListener {

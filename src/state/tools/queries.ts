@@ -12,6 +12,7 @@ import {
 } from '@/services/api/generated';
 import { zToolDoneEvent, zToolProgress, zToolStartEvent } from '@/services/api/generated/zod.gen';
 
+import { invalidateLibrary } from '../library/queries';
 import { accountQuery } from '../queries';
 
 /** Polling follows a run whose event stream has dropped, or that began before the app did. */
@@ -59,7 +60,7 @@ export function createToolRunQuery(id: string) {
 
 export function refreshBalanceAndLibrary(queryClient: QueryClient) {
   void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
-  void queryClient.invalidateQueries({ queryKey: ['library'] });
+  void invalidateLibrary(queryClient);
 }
 
 export function storeEndedRun(queryClient: QueryClient, run: ToolRun) {

@@ -33,8 +33,8 @@ interface ToolsState {
   operation: ToolOperation;
   input: ToolInput;
   optionsByOperation: Partial<Record<ToolOperation, ToolOptions>>;
-  /** The newest run, until the user has seen how it ended. */
-  unseenRunId?: string;
+  /** The runs whose end the user has not seen, newest first. */
+  unseenRunIds: string[];
   /** The segments of each grammar run that the user rejected. */
   rejectedIndexesByRunId: Record<string, number[]>;
 }
@@ -54,6 +54,7 @@ const initialState: ToolsState = {
   operation: 'summarize',
   input: EMPTY_INPUT,
   optionsByOperation: {},
+  unseenRunIds: [],
   rejectedIndexesByRunId: {},
 };
 
@@ -79,20 +80,14 @@ export const toolsSlice = createSlice({
       const { document } = state.input;
       state.input = document && text !== '' ? { text, document: { ...document, isEdited: true } } : { text };
     },
-    /** A scanned page follows the text so far, and replaces an imported document. */
-    pageScanned(state, { payload: pageText }: PayloadAction<string>) {
-      const { text, document } = state.input;
-      const isReplaced = text.trim() === '' || (document && !document.isEdited);
-      state.input = { text: isReplaced ? pageText : `${text.trimEnd()}\n\n${pageText}` };
-    },
     documentRecognized(state, { payload }: PayloadAction<ToolInput>) {
       if (state.input.document?.id === payload.document?.id) state.input = payload;
     },
     runStarted(state, { payload: runId }: PayloadAction<string>) {
-      state.unseenRunId = runId;
+      state.unseenRunIds.unshift(runId);
     },
     runSeen(state, { payload: runId }: PayloadAction<string>) {
-      if (state.unseenRunId === runId) delete state.unseenRunId;
+      state.unseenRunIds = state.unseenRunIds.filter((id) => id !== runId);
     },
     correctionsReviewed(state, { payload }: PayloadAction<{ runId: string; rejectedIndexes: number[] }>) {
       if (payload.rejectedIndexes.length > 0) state.rejectedIndexesByRunId[payload.runId] = payload.rejectedIndexes;
@@ -104,7 +99,7 @@ export const toolsSlice = createSlice({
     selectOperation: (state) => state.operation,
     selectToolInput: (state) => state.input,
     selectToolOptions: (state, operation: ToolOperation) => state.optionsByOperation[operation] ?? DEFAULT_OPTIONS,
-    selectUnseenRunId: (state) => state.unseenRunId,
+    selectUnseenRunIds: (state) => state.unseenRunIds,
     selectRejectedIndexes: (state, runId: string) => state.rejectedIndexesByRunId[runId] ?? NO_INDEXES,
   },
 });
@@ -119,5 +114,5 @@ export const omitLongToolInput = createTransform<ToolsState, ToolsState>(
 );
 
 export const toolActions = toolsSlice.actions;
-export const { selectOperation, selectToolInput, selectToolOptions, selectUnseenRunId, selectRejectedIndexes } =
+export const { selectOperation, selectToolInput, selectToolOptions, selectUnseenRunIds, selectRejectedIndexes } =
   toolsSlice.selectors;

@@ -26,7 +26,7 @@ export function startVoiceController(store: AppStore, services: Services): Clean
     watchTurn(store),
     watchSuspension(store),
     watchBackgroundListening(store, services),
-    watchState(store, (state) => selectVoice(state).handsFree.phase, playPhaseHaptic),
+    watchPhase(store, services),
   ];
   return () => cleanups.forEach((cleanup) => cleanup());
 }
@@ -68,9 +68,18 @@ function startTimer(callback: () => void, delayMs: number): Cleanup {
   return () => clearTimeout(timer);
 }
 
-function playPhaseHaptic(phase: string) {
-  if (phase === 'listening') playHaptic('success');
-  if (phase === 'thinking') playHaptic('impact');
+/** Signals a new phase to a user who cannot look at the screen. */
+function watchPhase(store: AppStore, { playback, crashReporter }: Services): Cleanup {
+  return watchState(
+    store,
+    (state) => selectVoice(state).handsFree.phase,
+    (phase) => {
+      if (phase === 'thinking') playHaptic('impact');
+      if (phase !== 'listening') return;
+      playHaptic('success');
+      playback.playListeningCue().catch(crashReporter.reportError);
+    },
+  );
 }
 
 function watchAppState(store: AppStore): Cleanup {
@@ -89,8 +98,9 @@ function watchRecognition(store: AppStore, { recognizer }: Services): Cleanup {
   }
 
   return watchState(store, selectKey, () => {
-    const mode = selectVoice(store.getState()).access?.mode;
-    if (!mode) return undefined;
+    const { access, chat } = selectVoice(store.getState());
+    if (!access?.mode) return undefined;
+    const mode = { ...access.mode, isPassive: chat === undefined };
     return recognizer.listen(mode, {
       onTranscript: (transcript) => sendEvent(store, { type: 'transcriptChanged', transcript }),
       onFailure(failure) {

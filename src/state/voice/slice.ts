@@ -19,6 +19,8 @@ export interface MicrophoneAccess {
 
 /** A text that is being read aloud. Its fields override the user's settings. */
 export interface Reading {
+  /** Distinguishes equal texts on one screen, such as two messages. */
+  sourceId?: string;
   markdown: string;
   voiceId?: string;
   rate?: number;
@@ -45,7 +47,7 @@ interface VoiceState {
   isInForeground: boolean;
   /** Of the service that listens in the background. */
   serviceStatus: 'stopped' | 'starting' | 'running';
-  /** The number of dictations and recordings that hold the microphone. */
+  /** The number of dictations, recordings and players that hold the microphone. */
   microphoneHoldCount: number;
   reading?: Reading;
 }

@@ -1,6 +1,8 @@
-/** Includes the spellings that recognizers produce for the name, and the punctuation that follows it. */
-const WAKE_PHRASE_PATTERN =
-  /(?:\b(?:hey|hay|hi|ok|okay|oye|ey|hola)|嘿|嗨|你好)[\s,.!，]*(?:med ?l(?:ey|ee|ie|y|i)|meddl?e?y|metl?e?y)\b[\s,.!?:，。！？]*/gi;
+const GREETING = /\b(?:hey|hay|hi|ok|okay|oye|ey|hola)|嘿|嗨|你好/.source;
+/** The spellings that recognizers produce for the name, in Latin letters and in Chinese characters. */
+const NAME = /(?:med ?l(?:ey|ee|ie|y|i)|meddl?e?y|metl?e?y)\b|[梅美没麦迈买卖][德得][利莉丽力里雷]/.source;
+/** Includes the punctuation that follows the name. */
+const WAKE_PHRASE_PATTERN = new RegExp(`(?:${GREETING})[\\s,.!，！]*(?:${NAME})[\\s,.!?:，。！？]*`, 'gi');
 const STOP_WORDS = ['stop', 'basta', 'detente', '停'];
 const STOP_PHRASE =
   'stop(?: it| talking| listening)?|cancel|never ?mind|that s (?:all|enough)|para|basta|detente|cancela|eso es todo|停(?: 止| 下| 一 下)?|取 消|别 说 了';

@@ -23,13 +23,19 @@ function reduceEvents(...events: HandsFreeEvent[]) {
 }
 
 describe('idle', () => {
-  it.each(['Hey Medley', 'hey, medley.', 'so hey medly', 'Oye Medley', '嘿Medley'])('listens after "%s"', (text) => {
-    expect(reduceEvents(createResult(text)).phase).toBe('listening');
-  });
+  it.each(['Hey Medley', 'hey, medley.', 'so hey medly', 'Oye Medley', '嘿Medley', '嘿，梅德利', '你好麦得利'])(
+    'listens after "%s"',
+    (text) => {
+      expect(reduceEvents(createResult(text)).phase).toBe('listening');
+    },
+  );
 
-  it.each(['a fruit medley', 'they medley', 'hey medleys', 'hey Madeline'])('stores nothing of "%s"', (text) => {
-    expect(reduceEvents(createResult(text))).toBe(INITIAL_HANDS_FREE_STATE);
-  });
+  it.each(['a fruit medley', 'they medley', 'hey medleys', 'hey Madeline', '你好美丽'])(
+    'stores nothing of "%s"',
+    (text) => {
+      expect(reduceEvents(createResult(text))).toBe(INITIAL_HANDS_FREE_STATE);
+    },
+  );
 
   it('ignores the wake phrase while muted', () => {
     expect(reduceEvents(MUTE, createResult('Hey Medley')).phase).toBe('idle');

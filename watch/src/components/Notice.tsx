@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,8 @@ import { WatchText } from './WatchText';
 
 interface NoticeProps {
   icon: IconName;
+  /** Replaces the icon. */
+  header?: ReactNode;
   title: string;
   message: string;
   isError?: boolean;
@@ -20,10 +23,10 @@ interface NoticeProps {
 }
 
 /** Fills the screen with one message and what to do about it. */
-export function Notice({ icon, title, message, isError, action, onBack }: NoticeProps) {
+export function Notice({ icon, header, title, message, isError, action, onBack }: NoticeProps) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Icon name={icon} size={24} color={isError ? colors.error : colors.primary} />
+      {header ?? <Icon name={icon} size={24} color={isError ? colors.error : colors.primary} />}
       <WatchText role="heading" aria-live="polite" variant="title">
         {title}
       </WatchText>

@@ -1,6 +1,8 @@
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { settingsQuery } from '@/state/queries';
 
 import { RoundButton, type Action } from '../components/Buttons';
 import { Notice } from '../components/Notice';
@@ -25,6 +27,8 @@ export function ListeningView({ onRecognized, onBack }: ListeningViewProps) {
   const { t } = useTranslation();
   const { services } = useRuntime();
   const [failure, setFailure] = useState<DictationFailure | 'offline' | undefined>(checkConnection);
+  // The tile starts listening with cached settings. Recognition restarts if the phone has changed the language.
+  const uiLanguage = useQuery({ ...settingsQuery, refetchOnMount: 'always' }).data?.uiLanguage;
 
   function handleResult(result: DictationResult) {
     if ('text' in result) onRecognized(result.text);
@@ -36,7 +40,7 @@ export function ListeningView({ onRecognized, onBack }: ListeningViewProps) {
     onBack();
   }
 
-  if (!failure) return <Microphone onResult={handleResult} onCancel={onBack} />;
+  if (!failure) return <Microphone key={uiLanguage} onResult={handleResult} onCancel={onBack} />;
   const action: Action =
     failure === 'denied'
       ? { icon: 'cog-outline', label: t('common.openSettings'), onPress: openSettings }

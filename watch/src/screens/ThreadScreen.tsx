@@ -17,6 +17,7 @@ import { WatchText } from '../components/WatchText';
 import { useChatModel } from '../hooks/use-chat-model';
 import type { Navigation } from '../hooks/use-navigation';
 import { useReadAloud } from '../hooks/use-speech';
+import { formatSources } from '../sources';
 import { colors } from '../theme';
 
 /** A prompt and its reply. The thread opens on the last pair, and reveals one more at a time. */
@@ -109,6 +110,11 @@ function ReplyText({ reply }: { reply: Message }) {
         {model?.displayName}
       </WatchText>
       {reply.text !== '' && <WatchText>{convertToPlainText(reply.text)}</WatchText>}
+      {formatSources(reply.sources).map((source) => (
+        <WatchText key={source} variant="detail" color="onSurfaceVariant">
+          {source}
+        </WatchText>
+      ))}
       {reply.status !== 'done' && (
         <WatchText variant="caption" color={reply.status === 'failed' ? 'error' : 'onSurfaceVariant'}>
           {t(`watch.replyStatus.${reply.status}`)}

@@ -1,5 +1,5 @@
 import { getFailureCode, type FailureCode } from '@/services/api/failure';
-import { stopReply, type ChatRequest } from '@/services/api/generated';
+import { stopReply, type ChatRequest, type Source } from '@/services/api/generated';
 import { streamReply } from '@/services/api/reply-stream';
 import { waitUntilOnline } from '@/services/connectivity';
 import { createSpeechQueue } from '@/services/speech/speech-queue';
@@ -10,6 +10,7 @@ import { createSentenceReader } from '@/utils/speech/sentences';
 import type { SpeechNotices } from '@/utils/speech/speech-text';
 
 import { createSpeechCursor } from './speech-cursor';
+import { formatSources } from '../sources';
 
 export interface Prompt extends Pick<ChatRequest, 'conversationId' | 'messageId' | 'modelId' | 'text'> {
   /** Asks for another reply to a prompt that the server has stored. */
@@ -29,19 +30,21 @@ export interface ReplyFailure {
 }
 
 export interface ReplyState {
-  /** The reply so far, without markup or blank lines. */
+  /** The reply so far, without markup or blank lines, and then its sources. */
   text: string;
   /** The reply is still streaming or being spoken. */
   isActive: boolean;
   /** The index in `text` that speech has reached. */
   spokenIndex: number;
+  /** The generation was stopped, so `text` is incomplete. */
+  isStopped?: boolean;
   failure?: ReplyFailure;
 }
 
 export interface SpokenReply {
   /** Ends the speech and the generation. */
   stop(): void;
-  /** Ends the speech and disconnects. The server completes the reply. */
+  /** Ends the speech and disconnects. The server completes a reply that was not stopped. */
   close(): void;
 }
 
@@ -61,11 +64,13 @@ export function startSpokenReply(prompt: Prompt, speaker: Speaker, onChange: (st
   const reader = createSentenceReader(speaker.notices);
   let state = INITIAL_REPLY_STATE;
   let streamingReplyId: string | undefined;
-  let isStopped = false;
+  let hasStarted = false;
+  let isStopRequested = false;
+  let isClosed = false;
 
   function updateState(changes: Partial<ReplyState>) {
     state = { ...state, ...changes };
-    if (!controller.signal.aborted) onChange(state);
+    if (!isClosed) onChange(state);
   }
 
   const cursor = createSpeechCursor(speaker.options, (spokenIndex) => updateState({ spokenIndex }));
@@ -78,8 +83,9 @@ export function startSpokenReply(prompt: Prompt, speaker: Speaker, onChange: (st
     cursor.stop();
   }
 
-  function receiveText(markdown: string, isComplete: boolean) {
-    updateState({ text: convertToPlainText(closeInlineMarkup(markdown)).replace(/\s*\n/g, '\n') });
+  function receiveText(markdown: string, isComplete: boolean, sources?: Source[]) {
+    const plainText = convertToPlainText(closeInlineMarkup(markdown)).replace(/\s*\n/g, '\n');
+    updateState({ text: [plainText, ...formatSources(sources)].join('\n') });
     queue.enqueue(reader.readSentences(markdown, isComplete));
   }
 
@@ -99,7 +105,9 @@ export function startSpokenReply(prompt: Prompt, speaker: Speaker, onChange: (st
       {
         onStart({ id }) {
           streamingReplyId = id;
-          if (isStopped) stopGeneration();
+          hasStarted = true;
+          if (isStopRequested) stopGeneration();
+          if (isClosed) controller.abort();
         },
         onOutput: ({ text }) => receiveText(text, false),
         waitBeforeReconnect: waitUntilOnline,
@@ -107,7 +115,9 @@ export function startSpokenReply(prompt: Prompt, speaker: Speaker, onChange: (st
     );
     streamingReplyId = undefined;
     if (outcome.status === 'failed') return fail({ code: outcome.error.code, isStored: true });
-    receiveText(outcome.message.text, true);
+    const { text, sources, status } = outcome.message;
+    receiveText(text, true, sources);
+    updateState({ isStopped: status === 'stopped' });
     await queue.waitUntilEmpty();
     cursor.stop();
     updateState({ isActive: false });
@@ -117,14 +127,16 @@ export function startSpokenReply(prompt: Prompt, speaker: Speaker, onChange: (st
 
   return {
     stop() {
-      isStopped = true;
+      isStopRequested = true;
       stopSpeech();
       stopGeneration();
       updateState({ isActive: false });
     },
     close() {
-      controller.abort();
+      isClosed = true;
       stopSpeech();
+      // A stop request needs the reply's id, so the connection stays open until the start event.
+      if (hasStarted || !isStopRequested) controller.abort();
     },
   };
 }

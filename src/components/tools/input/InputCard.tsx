@@ -22,7 +22,7 @@ export function InputCard({ operation }: { operation: ToolOperation }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const input = useToolInput();
-  const scan = useScan();
+  const scan = useScan(input.addScannedPage);
   const { text, document, importingFileName } = input;
   const isBusy = importingFileName !== undefined || scan.totalCount !== undefined;
 

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useEffect, useImperativeHandle } from 'react';
 
 import type { Document, ToolRun } from '@/services/api/generated';
+import type { Camera } from '@/services/camera';
 
 import { ErrorResponse, FakeEventStream } from './support/fake-api';
+import { pressButton, selectRadio } from './support/interactions';
 import { createApi, renderApp } from './support/render-app';
 
 const RUN: ToolRun = {
@@ -29,6 +32,12 @@ const DOCUMENT: Document = {
 };
 const PHOTO = { uri: 'file:///page.jpg', name: 'photo.jpg', mimeType: 'image/jpeg', width: 4, height: 3 };
 
+const FakeViewfinder: Camera['Viewfinder'] = ({ ref, onReady }) => {
+  useImperativeHandle(ref, () => ({ takePhoto: async () => PHOTO }));
+  useEffect(() => void onReady(), [onReady]);
+  return null;
+};
+
 function createToolsApi(creditBalance = 50) {
   return createApi({ creditBalance })
     .on('GET /photos/estimate', () => ({ modelId: 'iris', scanCredits: 6, analysisCredits: 4 }))
@@ -50,14 +59,6 @@ async function renderTools(api = createToolsApi(), file = { name: 'Lease.pdf', b
 function renderResult(overrides: Partial<ToolRun>) {
   const api = createToolsApi().on('GET /tools/runs/*', () => ({ ...RUN, ...overrides }));
   return renderApp({ initialUrl: `/results/${RUN.id}`, api });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-async function selectRadio(name: string) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 async function typeInput(text: string) {
@@ -117,6 +118,19 @@ describe('form', () => {
     expect(screen.getByRole('radio', { name: 'Summarize' })).toBeChecked();
   });
 
+  it('leads back to each run that is in progress', async () => {
+    await renderTools();
+    await typeInput('A text.');
+
+    for (const operation of ['Summarize', 'Rewrite']) {
+      await selectRadio(operation);
+      await pressButton(/^Run/);
+      await pressButton('Back');
+    }
+
+    expect(await screen.findAllByText('In progress')).toHaveLength(2);
+  });
+
   it('reuses the id of a request that got no answer', async () => {
     const { api } = await renderTools(createToolsApi().on('POST /tools/run', () => new FakeEventStream().close()));
     await typeInput('A text.');
@@ -162,6 +176,44 @@ describe('input', () => {
     await pressButton('Import');
 
     expect(await screen.findByText(/older Office format/)).toBeOnTheScreen();
+  });
+
+  it('advises UTF-8 for a text file that the server cannot decode', async () => {
+    const api = createToolsApi().on('POST /documents', () => new ErrorResponse(422, 'unsupported_format'));
+    await renderTools(api, { name: 'Notes.txt', byteCount: 1000 });
+
+    await pressButton('Import');
+
+    expect(await screen.findByText(/Save it as UTF-8/)).toBeOnTheScreen();
+  });
+
+  it('restores an import that a scan replaced on Undo', async () => {
+    const { services } = await renderTools(
+      createToolsApi().on('POST /scans', () => ({ text: 'Open daily', creditsCharged: 4 })),
+    );
+    jest.mocked(services.photoPicker.pickPhotos).mockResolvedValue({ status: 'picked', photos: [PHOTO] });
+    await pressButton('Import');
+    await screen.findByText('Lease.pdf');
+    await pressButton('Scan');
+    await pressButton(/^Choose from your photos/);
+    await screen.findByDisplayValue('Open daily');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Lease.pdf')).toBeOnTheScreen();
+  });
+
+  it('asks before closing the camera discards a photographed page', async () => {
+    const camera = { requestPermission: async () => true, Viewfinder: FakeViewfinder };
+    await renderApp({ initialUrl: '/tools', api: createToolsApi(), services: { camera } });
+    await pressButton('Scan');
+    await pressButton(/^Use the camera/);
+    await pressButton('Photograph this page');
+    await screen.findByRole('button', { name: 'Remove page 1' });
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard this page?')).toBeOnTheScreen();
   });
 
   it('keeps a page whose scan failed for a retry', async () => {

@@ -61,6 +61,10 @@ async function checkAndroid(projectDirectory: string) {
     const providerPath = join(mainDirectory, `res/xml/widgetprovider_${widgetName.toLowerCase()}.xml`);
     assert.ok(existsSync(providerPath), `${providerPath} does not exist`);
   }
+  const readStrings = (directory: string) => readFileSync(join(mainDirectory, 'res', directory, 'strings.xml'), 'utf8');
+  for (const directory of ['values', 'values-b+es', 'values-b+zh+Hans']) {
+    assert.match(readStrings(directory), /<string name="widget_ask_label">.*<string name="widget_ask_description">/s);
+  }
   console.log(`android: ${permissions.length} permissions, the microphone service, the scheme and 2 widgets`);
 }
 
@@ -84,6 +88,9 @@ function checkIos(projectDirectory: string) {
   assert.doesNotMatch(entitlements, /aps-environment/);
   assert.match(readIosFile('ExpoWidgetsTarget/Talk.swift'), /\.systemSmall/);
   assert.match(readIosFile('Medley.xcodeproj/project.pbxproj'), /ExpoWidgetsTarget\.appex/);
+  assert.match(readIosFile('Medley.xcodeproj/project.pbxproj'), /Localizable\.xcstrings in Resources/);
+  assert.match(readIosFile('ExpoWidgetsTarget/Localizable.xcstrings'), /"Talk".*"Hablar"/s);
+  assert.match(readIosFile('Medley/Supporting/es.lproj/InfoPlist.strings'), /NSMicrophoneUsageDescription/);
   console.log(`ios: ${usages.length} explained permissions, the scheme and the widget extension`);
 }
 

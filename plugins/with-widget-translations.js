@@ -1,7 +1,7 @@
 const { readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 
-const { AndroidConfig, withPlugins, withStringsXml, withXcodeProject } = require('expo/config-plugins');
+const { AndroidConfig, IOSConfig, withPlugins, withStringsXml, withXcodeProject } = require('expo/config-plugins');
 
 const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
 const CATALOG_FILE_NAME = 'Localizable.xcstrings';
@@ -31,23 +31,27 @@ function createCatalog({ locales, modRequest }, englishTexts) {
   return { sourceLanguage: 'en', strings, version: '1.0' };
 }
 
+/** expo-widgets gives its target no resources phase. */
+function linkCatalog(project) {
+  const targetUuid = project.findTargetKey(IOS_TARGET_NAME);
+  project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
+  IOSConfig.XcodeUtils.addResourceFileToGroup({
+    project,
+    targetUuid,
+    filepath: CATALOG_FILE_NAME,
+    groupName: IOS_TARGET_NAME,
+    isBuildFile: true,
+  });
+  project.hasFile(CATALOG_FILE_NAME).lastKnownFileType = 'text.json.xcstrings';
+}
+
 function withIosCatalog(config, englishTexts) {
   return withXcodeProject(config, (mod) => {
     const project = mod.modResults;
-    const catalogPath = path.join(IOS_TARGET_NAME, CATALOG_FILE_NAME);
+    const catalogPath = path.join(mod.modRequest.platformProjectRoot, IOS_TARGET_NAME, CATALOG_FILE_NAME);
     const catalog = JSON.stringify(createCatalog(mod, englishTexts), null, 2);
-    writeFileSync(path.join(mod.modRequest.platformProjectRoot, catalogPath), catalog);
-    if (!project.hasFile(catalogPath)) {
-      project.addBuildPhase(
-        [catalogPath],
-        'PBXResourcesBuildPhase',
-        'Resources',
-        project.findTargetKey(IOS_TARGET_NAME),
-      );
-      const catalogFile = project.hasFile(catalogPath);
-      catalogFile.lastKnownFileType = 'text.json.xcstrings';
-      catalogFile.sourceTree = 'SOURCE_ROOT';
-    }
+    writeFileSync(catalogPath, catalog);
+    if (!project.hasFile(CATALOG_FILE_NAME)) linkCatalog(project);
     for (const language of Object.keys(mod.locales)) project.addKnownRegion(language);
     return mod;
   });

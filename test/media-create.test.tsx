@@ -59,6 +59,15 @@ it('opens the Store when the balance is below the cost', async () => {
   await waitFor(() => expect(getPathname()).toBe('/store'));
 });
 
+it('acknowledges a job that the server accepted', async () => {
+  await renderCreate();
+  await typePrompt('Mountains');
+
+  await pressButton(/^Create ·/);
+
+  expect(await screen.findByText('Started. Follow it under Recent.')).toBeOnTheScreen();
+});
+
 it('repeats the id of a request whose response was lost', async () => {
   const api = createMediaApi().on('POST /jobs', () => new ErrorResponse(500, 'internal_error'));
   await renderCreate(api);

@@ -57,6 +57,20 @@ it('keeps listening through the permission prompt of the background service', as
   expect(screen.getByText('Listening')).toBeOnTheScreen();
 });
 
+it('keeps the start of a command that follows the permission prompt', async () => {
+  const { emitResult } = await renderVoice({
+    initialUrl: '/hands-free',
+    hasBackgroundService: new Promise(() => undefined),
+  });
+  await emitResult('Hey Medley');
+  await changeAppState('background');
+  await changeAppState('active');
+
+  await emitResult('How long do carrots take');
+
+  expect(screen.getByTestId('caption')).toHaveTextContent('How long do carrots take');
+});
+
 it('stops the background service on close', async () => {
   const { services } = await renderVoice({ hasBackgroundService: true });
 

@@ -63,7 +63,11 @@ async function checkAndroid(projectDirectory: string) {
   }
   const readStrings = (directory: string) => readFileSync(join(mainDirectory, 'res', directory, 'strings.xml'), 'utf8');
   for (const directory of ['values', 'values-b+es', 'values-b+zh+Hans']) {
-    assert.match(readStrings(directory), /<string name="widget_ask_label">.*<string name="widget_ask_description">/s);
+    assert.equal(
+      readStrings(directory).match(/<string name="widget_\w+">/g)?.length,
+      4,
+      `widget texts in ${directory}`,
+    );
   }
   console.log(`android: ${permissions.length} permissions, the microphone service, the scheme and 2 widgets`);
 }

@@ -129,7 +129,7 @@ test('library without content', async ({ page, guest: _guest }) => {
   await captureScreen(page, 'library/loading');
 
   await resumeRequests();
-  await failNextRequest(page, '/library?*');
+  await failNextRequest(page, '/library?*', 'internal_error');
   await selectOption(page, 'Video');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'library/failed');

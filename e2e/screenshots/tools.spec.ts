@@ -66,7 +66,8 @@ test('grammar and rewrite', async ({ page, guest: _guest }) => {
 
 test('progress and failures', async ({ page, guest: _guest }) => {
   await openTool(page, 'Rewrite');
-  await getToolInput(page).fill(`${'The night train leaves at ten.\n\n'.repeat(600)}[slow]`);
+  const paragraph = `${'The night train leaves at ten. '.repeat(30)}\n\n`;
+  await getToolInput(page).fill(`${paragraph.repeat(20)}[slow]`);
   await runTool(page);
   await expect(page.getByText('2 of 3')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'tools/running');

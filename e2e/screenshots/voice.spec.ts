@@ -9,13 +9,21 @@ import { configureRecognizer, emitSpeech, expectPhase, setSpeechDuration } from 
 /** Revises the transcript continuously, so that no silence ends it. Returns the function that stops that. */
 async function repeatSpeech(page: Page, finalText: string, interimText: string) {
   await emitSpeech(page, finalText);
-  const timer = await page.evaluate((text) => {
-    let revisionCount = 0;
-    return window.setInterval(() => {
-      window.medleyVoice.recognizer.emitLevel(0.95);
-      window.medleyVoice.recognizer.emitResult(revisionCount++ % 2 ? text : `${text}.`, false);
-    }, 200);
-  }, interimText);
+  const timer = await page.evaluate(
+    (texts) => {
+      const { recognizer } = window.medleyVoice;
+      let mode = recognizer.activeMode;
+      let revisionCount = 0;
+      return window.setInterval(() => {
+        // A profile with another language restarts recognition.
+        if (recognizer.activeMode !== mode) recognizer.emitResult(texts.finalText);
+        mode = recognizer.activeMode;
+        recognizer.emitLevel(0.95);
+        recognizer.emitResult(texts.interimText + (revisionCount++ % 2 ? '' : '.'), false);
+      }, 200);
+    },
+    { finalText, interimText },
+  );
   return () => page.evaluate((id) => clearInterval(id), timer);
 }
 

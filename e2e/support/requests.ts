@@ -9,10 +9,10 @@ export async function stallRequests(page: Page, path: string) {
 }
 
 /** Answers the next request that matches the glob `path` with an API error. */
-export async function failNextRequest(page: Page, path: string) {
+export async function failNextRequest(page: Page, path: string, code = 'provider_error') {
   const response = {
     status: 502,
-    json: { code: 'provider_error', message: '' },
+    json: { code, message: '' },
     headers: { 'Access-Control-Allow-Origin': '*' },
   };
   await page.route(API_URL + path, (route) => route.fulfill(response), { times: 1 });

@@ -63,7 +63,7 @@ export function CreateForm({ kind, models }: { kind: MediaKind; models: [ModelIn
         <ModelCards control={control} models={models} selectedModelId={model.id} />
       )}
       {kind === 'image' && <SizeField control={control} />}
-      {kind === 'video' && <VideoDurationField control={control} model={model} />}
+      {kind === 'video' && <VideoDurationField control={control} />}
       {(kind === 'music' || kind === 'sfx') && <AudioDurationField control={control} kind={kind} />}
       <Button
         icon="creation"

@@ -19,7 +19,7 @@ export function SourcePhoto({ photo, onRemove }: { photo: DraftInput; onRemove: 
   const styles = useStyles();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   return (
-    <View style={styles.row}>
+    <View style={[styles.panel, styles.row]}>
       <Touchable aria-label={t('create.photo.view')} onPress={() => setIsViewerOpen(true)}>
         <StoredImage url={photo.url} accessibilityLabel="" style={styles.photo} />
       </Touchable>
@@ -50,7 +50,7 @@ export function SamplePreview({ sample, maxSeconds = Infinity, onRemove }: Sampl
   const isShortened = (durationSeconds ?? Infinity) > maxSeconds;
 
   return (
-    <>
+    <View style={styles.panel}>
       <View style={styles.row}>
         <IconButton
           icon={player.isPlaying ? 'pause' : 'play'}
@@ -67,11 +67,11 @@ export function SamplePreview({ sample, maxSeconds = Infinity, onRemove }: Sampl
         <IconButton icon="close" label={t('create.sample.remove')} onPress={onRemove} />
       </View>
       {isShortened && (
-        <AppText variant="caption" color="onSurfaceVariant">
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.note}>
           {t('create.sample.startIsUsed', { seconds: maxSeconds })}
         </AppText>
       )}
-    </>
+    </View>
   );
 }
 
@@ -96,9 +96,9 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     padding: spacing.sm,
     paddingRight: 0,
-    borderRadius: radius.control,
-    backgroundColor: colors.surfaceVariant,
   },
+  panel: { borderRadius: radius.control, backgroundColor: colors.surfaceVariant },
+  note: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   photo: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radius.tag },
   label: { flex: 1 },
 }));

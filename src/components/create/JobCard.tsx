@@ -138,7 +138,7 @@ function RefundedJob({ job }: { job: MediaJob }) {
 function JobSummary({ job, status, children }: { job: MediaJob; status: string; children?: ReactNode }) {
   return (
     <View style={styles.summary}>
-      <AppText variant="bodyStrong" numberOfLines={1}>
+      <AppText variant="bodyStrong" numberOfLines={2}>
         {job.prompt}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant">

@@ -70,6 +70,6 @@ function ModelCard({ model, cost, isSelected, onPress }: ModelCardProps) {
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  card: { flexGrow: 1, flexBasis: '40%', padding: spacing.md },
+  card: { flexGrow: 1, minWidth: '47%', padding: spacing.md },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

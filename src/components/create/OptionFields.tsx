@@ -8,9 +8,7 @@ import { ChipGroup } from '@/components/common/Chips';
 import { SecondsSlider } from '@/components/library/SecondsSlider';
 import { AUDIO_DURATION_RANGES, VIDEO_DURATIONS } from '@/constants/media';
 import { spacing } from '@/constants/tokens';
-import type { ModelInfo } from '@/services/api/generated';
 import type { CreateFormValues } from '@/state/create/slice';
-import { calculateJobCost } from '@/utils/media';
 
 const SIZES = ['square', 'portrait', 'landscape'] as const;
 
@@ -29,12 +27,13 @@ export function SizeField({ control }: FieldProps) {
   return <ChipGroup label={t('create.size')} options={options} value={field.value} onChange={field.onChange} />;
 }
 
-export function VideoDurationField({ control, model }: FieldProps & { model: ModelInfo }) {
+export function VideoDurationField({ control }: FieldProps) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'durationSeconds' });
   const options = VIDEO_DURATIONS.map((seconds) => ({
     value: seconds,
-    label: `${t('create.seconds', { count: seconds })} · ${t('common.credits', { count: calculateJobCost(model, seconds) })}`,
+    label: t('create.seconds', { count: seconds }),
+    icon: 'timer-outline' as const,
   }));
   return <ChipGroup label={t('create.length')} options={options} value={field.value} onChange={field.onChange} />;
 }

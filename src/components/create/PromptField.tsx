@@ -46,7 +46,7 @@ export function PromptField({ control, jobType, preview, action }: PromptFieldPr
           style={styles.input}
         />
         <View style={styles.footer}>
-          <View>{action}</View>
+          <View style={styles.action}>{action}</View>
           <CharacterCounter count={countCharacters(field.value)} />
         </View>
       </Card>
@@ -85,9 +85,10 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
   },
+  action: { flexGrow: 1, alignItems: 'flex-start' },
   ideas: { flexGrow: 0, marginHorizontal: -spacing.lg },
   ideaRow: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 }));

@@ -61,7 +61,7 @@ export function AudioPlayerCard({ id, kind, uri, durationSeconds }: AudioPlayerC
             onRelease={finishSeek}
           />
         </View>
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.time}>
+        <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.3} style={styles.time}>
           {`${formatDuration(positionSeconds)} / ${formatDuration(durationSeconds)}`}
         </AppText>
       </View>

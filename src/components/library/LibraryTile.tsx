@@ -61,10 +61,10 @@ export function LibraryTile({ item, now }: { item: LibraryItem; now: number }) {
           </AppText>
         </View>
       )}
-      <AppText variant="bodyStrong" numberOfLines={1}>
+      <AppText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {title}
       </AppText>
-      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {caption}
       </AppText>
     </Touchable>

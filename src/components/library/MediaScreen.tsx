@@ -142,7 +142,7 @@ function MediaDetail({ job, url, isRefreshing, onRefresh }: MediaDetailProps) {
         <RowCard>
           <ListRow title={t('library.media.model')} value={job.modelName} />
           <ListRow title={t('library.media.cost')} value={t('common.credits', { count: job.creditsReserved })} />
-          <ListRow title={t('library.media.created')} value={formatDate(job.createdAt, 'lll', i18n.language)} />
+          <ListRow title={t('library.media.created')} value={formatDate(job.createdAt, 'll', i18n.language)} />
         </RowCard>
       </ScrollContent>
     </Screen>
@@ -151,7 +151,7 @@ function MediaDetail({ job, url, isRefreshing, onRefresh }: MediaDetailProps) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, flexBasis: '40%' },
+  button: { flexGrow: 1, minWidth: '47%', paddingHorizontal: spacing.lg },
   promptCard: { paddingTop: spacing.xs, paddingRight: spacing.xs },
   promptRow: { flexDirection: 'row' },
   prompt: { flex: 1, paddingVertical: spacing.md },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -12,7 +12,7 @@ import type { ToolOperation } from '@/services/api/generated';
 import { playHaptic } from '@/services/haptics';
 import { toolActions } from '@/state/tools/slice';
 
-/** The five operations in a row, which scrolls when large text does not fit. */
+/** The five operations in a row, which wraps when large text does not fit. */
 export function OperationPicker({ operation }: { operation: ToolOperation }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -24,46 +24,36 @@ export function OperationPicker({ operation }: { operation: ToolOperation }) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      <View role="radiogroup" aria-label={t('tools.operation')} style={styles.row}>
-        {OPERATIONS.map((option) => {
-          const isSelected = option === operation;
-          const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
-          return (
-            <Touchable
-              key={option}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => selectOperation(option)}
-              style={[styles.option, isSelected && styles.selected]}
-            >
-              <Icon name={OPERATION_ICONS[option]} color={color} size={24} />
-              <AppText variant="tag" color={color}>
-                {t(`tools.operations.${option}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View role="radiogroup" aria-label={t('tools.operation')} style={styles.row}>
+      {OPERATIONS.map((option) => {
+        const isSelected = option === operation;
+        const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => selectOperation(option)}
+            style={[styles.option, isSelected && styles.selected]}
+          >
+            <Icon name={OPERATION_ICONS[option]} color={color} size={24} />
+            <AppText variant="tag" color={color} maxFontSizeMultiplier={1.3}>
+              {t(`tools.operations.${option}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1 },
-  row: { flexGrow: 1, flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   option: {
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xxs,
-    minWidth: sizes.touchTarget + spacing.xs,
+    minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm + spacing.xxs,
     borderRadius: radius.card,

@@ -47,7 +47,7 @@ export function HandsFreeStage({ session, isOnDevice }: StageProps) {
           <Waveform phase={phase} isMuted={isMuted} />
         </View>
       </Pressable>
-      <AppText role="heading" variant="bodyStrong" color="primary" align="center">
+      <AppText role="heading" variant="bodyStrong" color="primary" align="center" maxFontSizeMultiplier={1.4}>
         {t(isMuted && phase === 'idle' ? 'voice.handsFree.muted' : `voice.handsFree.phases.${phase}`)}
       </AppText>
       <ScrollView
@@ -124,7 +124,12 @@ function Caption({ session, isOnDevice }: StageProps) {
   const isLong = certainText.length + provisionalText.length > LONG_CAPTION_LENGTH;
   const isCompact = isLong || windowHeight < MIN_LARGE_CAPTION_WINDOW_HEIGHT;
   return (
-    <AppText testID="caption" align="center" style={[styles.caption, isCompact && styles.compactCaption]}>
+    <AppText
+      testID="caption"
+      align="center"
+      maxFontSizeMultiplier={isCompact ? 1.7 : 1.2}
+      style={[styles.caption, isCompact && styles.compactCaption]}
+    >
       {certainText}
       <Text style={styles.provisional}>{provisionalText}</Text>
     </AppText>

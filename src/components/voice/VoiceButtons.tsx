@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/common/IconButton';
-import { radius, spacing, type Palette } from '@/constants/tokens';
+import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/hooks/use-theme';
 import { useDictation } from '@/hooks/voice/use-dictation';
 import { openHandsFree } from '@/hooks/voice/use-hands-free';
@@ -51,14 +51,14 @@ export function HandsFreeButton() {
   );
 }
 
-export function SpeakButton({ size, color, ...reading }: Reading & { size?: number; color?: keyof Palette }) {
+export function SpeakButton({ size, ...reading }: Reading & { size?: number }) {
   const { isReading, icon, label, toggleReading } = useReadAloud(reading);
   return (
     <IconButton
       icon={icon}
       label={label}
       size={size}
-      color={isReading ? 'primary' : color}
+      color={isReading ? 'primary' : undefined}
       isDisabled={reading.markdown === ''}
       onPress={toggleReading}
     />

@@ -66,7 +66,11 @@ export function useCreateForm(kind: MediaKind, models: [ModelInfo, ...ModelInfo[
 
   const submission = useMutation({
     mutationFn: (order: JobOrder) => dispatch(submitJob(order)),
-    onSuccess: () => playHaptic('impact'),
+    onSuccess() {
+      playHaptic('impact');
+      // On a small screen, the job's card is below the visible area.
+      showSnackbar({ message: t('create.started') });
+    },
     onError(error) {
       const code = getFailureCode(error);
       if (code === 'rate_limited') return showSnackbar({ message: t('create.tooManyJobs') });

@@ -101,8 +101,13 @@ function watchRecognition(store: AppStore, { recognizer }: Services): Cleanup {
     const { access, chat } = selectVoice(store.getState());
     if (!access?.mode) return undefined;
     const mode = { ...access.mode, isPassive: chat === undefined };
+    let isFirstTranscript = true;
     return recognizer.listen(mode, {
-      onTranscript: (transcript) => sendEvent(store, { type: 'transcriptChanged', transcript }),
+      onTranscript(transcript) {
+        if (isFirstTranscript) sendEvent(store, { type: 'recognitionStarted' });
+        isFirstTranscript = false;
+        sendEvent(store, { type: 'transcriptChanged', transcript });
+      },
       onFailure(failure) {
         sendEvent(store, { type: 'recognitionFailed', failure });
         void store.dispatch(checkMicrophoneAccess());

@@ -38,7 +38,7 @@ export interface HandsFreeState {
 }
 
 export type HandsFreeEvent =
-  | { type: 'listenRequested' | 'cancelled' | 'silenceElapsed' }
+  | { type: 'listenRequested' | 'cancelled' | 'silenceElapsed' | 'recognitionStarted' }
   | { type: 'muteChanged'; isMuted: boolean }
   | { type: 'transcriptChanged'; transcript: Transcript }
   | { type: 'recognitionFailed'; failure: RecognitionFailure }
@@ -66,6 +66,9 @@ export function reduceHandsFree(state: HandsFreeState, event: HandsFreeEvent): H
       return enterPhase(state, 'idle');
     case 'muteChanged':
       return { ...(isListening && event.isMuted ? enterPhase(state, 'idle') : state), isMuted: event.isMuted };
+    case 'recognitionStarted':
+      // A restart during a command, as after a permission prompt, gives a transcript without the wake phrase.
+      return state.commandIndex === 0 ? state : { ...state, commandIndex: 0 };
     case 'transcriptChanged':
       if (state.isMuted) return state;
       return isListening ? extendCommand(state, event.transcript) : detectCommand(state, event.transcript);

@@ -42,7 +42,9 @@ export function ChoiceSheet({ title, choices, value, onSelect, onClose }: Choice
               onPress={() => selectChoice(choice)}
               style={styles.choice}
             >
-              <AppText style={styles.label}>{choice.label}</AppText>
+              <AppText maxFontSizeMultiplier={1.5} style={styles.label}>
+                {choice.label}
+              </AppText>
               {isSelected && <Icon name="check-circle" size={sizes.smallIcon} color="primary" />}
             </Card>
           );

@@ -71,6 +71,7 @@ export function ScanCamera({ pageCredits, onPhotos, onClose }: ScanCameraProps) 
       navigationBarTranslucent
       animationType="slide"
       aria-label={t('tools.scan.title')}
+      aria-hidden={isConfirmingDiscard}
       onRequestClose={requestClose}
     >
       {isBlocked ? (

@@ -7,12 +7,12 @@ import { Button } from '@/components/common/Button';
 import { StackHeader } from '@/components/common/Header';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen, ScrollContent } from '@/components/common/Screen';
-import { SpeakButton } from '@/components/voice/VoiceButtons';
 import { useStartChat } from '@/hooks/chat/use-start-chat';
 import { deletePhotoAnalysis, type PhotoAnalysis } from '@/services/api/generated';
 import { createAnalysisQuery } from '@/state/tools/queries';
 
-import { ResultByline, ResultHeader } from '../ResultHeader';
+import { ResultByline } from '../ResultByline';
+import { ResultHeader } from '../ResultHeader';
 import { LabelList } from './LabelList';
 import { PhotoCard } from './PhotoCard';
 
@@ -32,7 +32,7 @@ export function AnalysisScreen() {
 
   if (!analysis) {
     return (
-      <Screen header={<StackHeader title={t('tools.analysis.title')} />}>
+      <Screen header={<StackHeader title={t('tools.analysis.resultTitle')} />}>
         <QueryFallback query={query} />
       </Screen>
     );
@@ -41,21 +41,23 @@ export function AnalysisScreen() {
     <Screen
       header={
         <ResultHeader
-          title={t('tools.analysis.title')}
+          title={t('tools.analysis.resultTitle')}
           creditsCharged={analysis.creditsCharged}
           id={id}
           queryKey={createAnalysisQuery(id).queryKey}
           deleteResult={() => deletePhotoAnalysis({ path: { id } })}
-        >
-          <SpeakButton markdown={analysis.summary} />
-        </ResultHeader>
+        />
       }
       footer={<Button icon="feather" label={t('tools.analysis.write')} onPress={() => writeAboutPhoto(analysis)} />}
     >
       <ScrollContent>
         <PhotoCard url={analysis.photo.url} description={analysis.summary} />
+        <ResultByline
+          modelId={analysis.modelId}
+          createdAt={analysis.createdAt}
+          reading={{ markdown: analysis.summary }}
+        />
         <AppText selectable>{analysis.summary}</AppText>
-        <ResultByline modelId={analysis.modelId} createdAt={analysis.createdAt} />
         <LabelList labels={analysis.labels} />
       </ScrollContent>
     </Screen>

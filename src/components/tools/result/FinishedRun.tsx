@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { navigateBack } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen, ScrollContent } from '@/components/common/Screen';
-import { SpeakButton } from '@/components/voice/VoiceButtons';
 import { radius, spacing } from '@/constants/tokens';
 import { LANGUAGE_CODES } from '@/constants/voice';
 import { useResultActions, useReview, type Review } from '@/hooks/tools/use-result';
@@ -16,7 +15,8 @@ import { deleteToolRun, type ToolRun } from '@/services/api/generated';
 import { createToolRunQuery } from '@/state/tools/queries';
 
 import { Notice } from '../Notice';
-import { ResultByline, ResultHeader } from '../ResultHeader';
+import { ResultByline } from '../ResultByline';
+import { ResultHeader } from '../ResultHeader';
 import { FindResult } from './FindResult';
 import { GrammarResult } from './GrammarResult';
 import { TextResult } from './TextResult';
@@ -25,6 +25,7 @@ import { TextResult } from './TextResult';
 export function FinishedRun({ run }: { run: ToolRun }) {
   const { t } = useTranslation();
   const review = useReview(run);
+  const actions = useResultActions(run, review);
   const { completedCount, totalCount } = run.progress;
   const isCancelled = run.status === 'cancelled';
   const header = (
@@ -50,7 +51,7 @@ export function FinishedRun({ run }: { run: ToolRun }) {
     );
   }
   return (
-    <Screen header={header} footer={<ResultActions run={run} review={review} />}>
+    <Screen header={header} footer={<ResultActions actions={actions} />}>
       <ScrollContent>
         {isCancelled && (
           <Notice
@@ -58,29 +59,27 @@ export function FinishedRun({ run }: { run: ToolRun }) {
             message={t('tools.run.cancelledPartly', { completed: completedCount, total: totalCount })}
           />
         )}
+        <ResultByline
+          modelId={run.modelId}
+          createdAt={run.createdAt}
+          reading={{ markdown: actions.resultText, language: LANGUAGE_CODES[run.targetLanguage ?? ''] }}
+        />
         <ResultContent run={run} review={review} />
-        <ResultByline modelId={run.modelId} createdAt={run.createdAt} />
       </ScrollContent>
     </Screen>
   );
 }
 
-interface ResultProps {
-  run: ToolRun;
-  review: Review;
-}
-
-function ResultContent({ run, review }: ResultProps) {
+function ResultContent({ run, review }: { run: ToolRun; review: Review }) {
   if (run.operation === 'find') return <FindResult run={run} />;
   if (run.operation === 'grammar') return <GrammarResult review={review} />;
   return <TextResult run={run} />;
 }
 
-function ResultActions({ run, review }: ResultProps) {
+function ResultActions({ actions }: { actions: ReturnType<typeof useResultActions> }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const actions = useResultActions(run, review);
   return (
     <View style={styles.actions}>
       <View style={styles.outline}>
@@ -92,13 +91,6 @@ function ResultActions({ run, review }: ResultProps) {
           label={t('common.share')}
           color="onSurface"
           onPress={actions.shareResult}
-        />
-      </View>
-      <View style={styles.outline}>
-        <SpeakButton
-          markdown={actions.resultText}
-          language={LANGUAGE_CODES[run.targetLanguage ?? '']}
-          color="onSurface"
         />
       </View>
       <Button
@@ -113,7 +105,7 @@ function ResultActions({ run, review }: ResultProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   outline: { padding: 1, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.outlineVariant },
-  mainAction: { flexGrow: 1, paddingHorizontal: spacing.md },
+  mainAction: { flex: 1, paddingHorizontal: spacing.md },
 }));

@@ -32,10 +32,14 @@ export function GrammarResult({ review }: { review: Review }) {
     <Preview segments={segments} rejectedIndexes={rejectedIndexes} isCut={textLength > MAX_PREVIEW_LENGTH} />
   );
 
-  function decideCorrection(index: number, isAccepted: boolean) {
+  function saveDecision(indexes: number[]) {
     playHaptic('select');
+    setRejectedIndexes(indexes);
+  }
+
+  function decideCorrection(index: number, isAccepted: boolean) {
     const otherIndexes = rejectedIndexes.filter((other) => other !== index);
-    setRejectedIndexes(isAccepted ? otherIndexes : [...otherIndexes, index]);
+    saveDecision(isAccepted ? otherIndexes : [...otherIndexes, index]);
   }
 
   return (
@@ -52,18 +56,20 @@ export function GrammarResult({ review }: { review: Review }) {
                 {t('tools.grammar.accepted', { accepted: totalCount - rejectedIndexes.length, total: totalCount })}
               </SectionLabel>
             </View>
-            <Button
-              isCompact
-              variant="outlined"
-              label={t('tools.grammar.rejectAll')}
-              onPress={() => setRejectedIndexes(correctionIndexes)}
-            />
-            <Button
-              isCompact
-              variant="outlined"
-              label={t('tools.grammar.acceptAll')}
-              onPress={() => setRejectedIndexes([])}
-            />
+            <View style={styles.bulkActions}>
+              <Button
+                isCompact
+                variant="outlined"
+                label={t('tools.grammar.rejectAll')}
+                onPress={() => saveDecision(correctionIndexes)}
+              />
+              <Button
+                isCompact
+                variant="outlined"
+                label={t('tools.grammar.acceptAll')}
+                onPress={() => saveDecision([])}
+              />
+            </View>
           </View>
           <RowCard>
             {correctionIndexes.slice(0, visibleCount).map((index) => (
@@ -136,6 +142,7 @@ function listPreviewParts(segments: Segment[], rejectedIndexes: number[]) {
 
 const useStyles = createStyles(({ colors }) => ({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  bulkActions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.sm },
   count: { flexGrow: 1, paddingBottom: spacing.sm },
   preview: { gap: spacing.sm },
   corrected: { backgroundColor: colors.primaryContainer, textDecorationLine: 'underline' },

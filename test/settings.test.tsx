@@ -146,6 +146,27 @@ describe('account', () => {
     await waitFor(async () => expect(await services.secureStorage.getItem('session')).toBeNull());
   });
 
+  it('shows no revocation notice after signing out', async () => {
+    await renderApp({ api: createApi().on('POST /auth/sign-out', () => ''), initialUrl: '/settings' });
+    await pressButton('Sign out');
+
+    await pressButton('Sign out anyway');
+
+    await screen.findByRole('button', { name: 'Email me a code' });
+    expect(screen.queryByText('You’ve been signed out')).toBeNull();
+  });
+
+  it('loads after Retry', async () => {
+    const api = createApi().on('GET /account', () => new ErrorResponse(500, 'internal_error'));
+    await renderApp({ api, initialUrl: '/settings' });
+    await screen.findByText('That didn’t load');
+    api.on('GET /account', () => createUser());
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Guest')).toBeOnTheScreen();
+  });
+
   it('revokes another device', async () => {
     const { createdAt } = createUser();
     const tablet = {

@@ -79,12 +79,30 @@ it('signs in from a link with the stored codeVerifier', async () => {
   expect(api.listRequests('POST /auth/verify')[0]?.body).toMatchObject({ linkToken: 'abc', codeVerifier });
 });
 
-it('signs out and clears the cache on 401', async () => {
-  const api = createApi().on('GET /conversations', () => new ErrorResponse(401, 'unauthorized'));
+describe('a revoked session', () => {
+  async function renderRevokedSession() {
+    const app = await renderApp({
+      api: createApi().on('GET /conversations', () => new ErrorResponse(401, 'unauthorized')),
+    });
+    await screen.findByRole('button', { name: 'Email me a code' });
+    return app;
+  }
 
-  const { services, runtime } = await renderApp({ api });
+  it('is removed from secure storage', async () => {
+    const { services } = await renderRevokedSession();
 
-  await screen.findByRole('button', { name: 'Email me a code' });
-  await waitFor(async () => expect(await services.secureStorage.getItem('session')).toBeNull());
-  expect(runtime.queryClient.getQueryData(['account'])).toBeUndefined();
+    await waitFor(async () => expect(await services.secureStorage.getItem('session')).toBeNull());
+  });
+
+  it('leaves no cached account', async () => {
+    const { runtime } = await renderRevokedSession();
+
+    expect(runtime.queryClient.getQueryData(['account'])).toBeUndefined();
+  });
+
+  it('is explained on the sign-in screen', async () => {
+    await renderRevokedSession();
+
+    expect(screen.getByText('You’ve been signed out')).toBeOnTheScreen();
+  });
 });

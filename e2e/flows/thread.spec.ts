@@ -1,4 +1,4 @@
-import { getComposer, getNewestReply, longPress, openThread, sendPrompt, waitForReplyCost } from '../support/chat';
+import { getComposer, getNewestReply, longPress, openThread, sendPrompt } from '../support/chat';
 import { disconnectApi, expect, pressButton, test } from '../support/fixtures';
 
 test('editing the first prompt starts a branch and keeps the original', async ({ page, guest }) => {
@@ -15,6 +15,29 @@ test('editing the first prompt starts a branch and keeps the original', async ({
   await pressButton(page, 'Previous version');
 
   await expect(page.getByTestId('reply')).toHaveCount(3);
+});
+
+test('switching to the old version of a long thread shows the switched message', async ({ page, guest }) => {
+  await guest.subscribeToPlus();
+  const conversationId = await guest.completeChat('Original quiz');
+  for (let turn = 0; turn < 24; turn++) await guest.completeChat(`hello ${turn}`, { conversationId });
+  await guest.completeChat('Edited quiz', { conversationId, parentId: null });
+  await openThread(page, conversationId);
+
+  await pressButton(page, 'Previous version');
+
+  await expect(page.getByText('1 / 2')).toBeInViewport();
+});
+
+test('a message for a chat that another device deleted moves to a new chat', async ({ page, guest }) => {
+  const conversationId = await guest.completeChat('hello');
+  await openThread(page, conversationId);
+  await guest.sendRequest('DELETE', `/conversations/${conversationId}`);
+
+  await sendPrompt(page, 'Still there?');
+
+  await expect(page.getByText(/^That chat was deleted on another device/)).toBeVisible();
+  await expect(getComposer(page)).toHaveValue('Still there?');
 });
 
 test('each thread keeps its own draft across a restart', async ({ page, guest }) => {
@@ -39,9 +62,16 @@ test('an opened thread is readable offline after a cold start', async ({ page, g
   await disconnectApi(page);
   await page.goto('/');
   await page.getByRole('button', { name: /^A dinner recipe/ }).click();
-  await getComposer(page).fill('And dessert?');
 
   await expect(getNewestReply(page)).toContainText('Lemon and chickpea pasta');
+});
+
+test('sending is disabled offline, with a banner', async ({ page, guest }) => {
+  await openThread(page, await guest.completeChat('hello'));
+  await disconnectApi(page);
+
+  await sendPrompt(page, 'Anyone there?');
+
   await expect(page.getByText('You’re offline').last()).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
@@ -61,14 +91,16 @@ test('the scroll position holds while a long reply streams', async ({ page, gues
   await expect.poll(async () => Math.abs((await getLineTop()) - expectedTop)).toBeLessThan(2);
 });
 
-test('math is typeset and a wide table scrolls sideways', async ({ page, guest }) => {
-  await page.setViewportSize({ width: 360, height: 800 });
+test('display math is typeset', async ({ page, guest }) => {
   await openThread(page, await guest.completeChat('Area of a circle'));
-  await expect(page.getByTestId('display-math').getByRole('img', { name: 'A = \\pi r^2' })).toBeVisible();
 
-  await sendPrompt(page, 'Compare them in a table');
-  await expect(page.getByTestId('reply')).toHaveCount(2);
-  await waitForReplyCost(page);
+  await expect(page.getByTestId('display-math').getByRole('img', { name: 'A = \\pi r^2' })).toBeVisible();
+});
+
+test('a wide table scrolls sideways', async ({ page, guest }) => {
+  await page.setViewportSize({ width: 360, height: 800 });
+
+  await openThread(page, await guest.completeChat('Compare them in a table'));
 
   const table = page.getByTestId('markdown-table');
   expect(await table.evaluate(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth && clientWidth < 360)).toBe(

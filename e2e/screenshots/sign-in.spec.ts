@@ -27,3 +27,16 @@ test('sign-in', async ({ page }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in/offline');
 });
+
+test('revoked session', async ({ page, guest }) => {
+  await guest.sendRequest('POST', '/auth/sign-out');
+  await page.goto('/');
+  await expect(page.getByLabel('Email address')).toBeVisible();
+  await captureScreen(page, 'sign-in/revoked');
+});
+
+test('unknown link', async ({ page, guest: _guest }) => {
+  await page.goto('/no-such-screen');
+  await expect(page.getByText('There’s nothing here')).toBeVisible();
+  await captureScreen(page, 'sign-in/not-found');
+});

@@ -1,5 +1,5 @@
 import { API_URL } from '../support/environment';
-import { expect, pressButton, test } from '../support/fixtures';
+import { disconnectApi, expect, pressButton, stallRequests, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 import { buyInSandbox } from '../support/store';
 
@@ -32,4 +32,16 @@ test('Store when it cannot help at once', async ({ page, guest }) => {
   await page.goto('/store?reason=plan_required');
   await expect(page.getByText('Purchases aren’t available')).toBeVisible();
   await captureScreen(page, 'store/unavailable');
+});
+
+test('Store without offers', async ({ page, guest: _guest }) => {
+  await stallRequests(page, '/products');
+  await page.goto('/store');
+  await expect(page.getByText('Your balance')).toBeVisible();
+  await captureScreen(page, 'store/loading');
+
+  await disconnectApi(page);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'This needs a connection' })).toBeVisible();
+  await captureScreen(page, 'store/offline');
 });

@@ -3,9 +3,16 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { ApiUser } from './api';
 import { API_URL } from './environment';
 
-/** Chromium's own reports of refused requests, and deprecations that react-native-web raises for libraries. */
-const IGNORED_CONSOLE_TEXT =
-  /Failed to load resource|style props are deprecated|pointerEvents is deprecated|useNativeDriver/;
+/** Messages that no code of the phone app causes. react-native-web prints each of its warnings once per page. */
+const IGNORED_CONSOLE_MESSAGES = [
+  // Chromium, for each HTTP error and failed connection.
+  'Failed to load resource',
+  // react-native-web, for the Snackbar and Surface of react-native-paper.
+  '"shadow*" style props are deprecated',
+  'props.pointerEvents is deprecated',
+  // react-native-web, for the Snackbar, ProgressBar and ActivityIndicator of react-native-paper.
+  'Animated: `useNativeDriver` is not supported',
+];
 
 export const test = base.extend<{ guest: ApiUser; consoleCheck: void }>({
   /** A new guest, who is signed in when the page first loads. */
@@ -32,8 +39,8 @@ export function collectConsoleProblems(page: Page): string[] {
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => {
-    const isProblem = ['error', 'warning'].includes(message.type()) && !IGNORED_CONSOLE_TEXT.test(message.text());
-    if (isProblem) problems.push(message.text());
+    const isIgnored = IGNORED_CONSOLE_MESSAGES.some((prefix) => message.text().startsWith(prefix));
+    if (['error', 'warning'].includes(message.type()) && !isIgnored) problems.push(message.text());
   });
   return problems;
 }
@@ -53,6 +60,19 @@ export async function disconnectApi(page: Page) {
 
 export async function reconnectApi(page: Page) {
   await page.unroute(`${API_URL}/**`);
+}
+
+/** From the next page load on, leaves requests to `path` unanswered and without a timeout. */
+export async function stallRequests(page: Page, path: string) {
+  await page.addInitScript(() => Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined }));
+  await page.route(API_URL + path, () => undefined);
+}
+
+/** Answers requests to `path` with HTTP 500. */
+export async function failRequests(page: Page, path: string) {
+  await page.route(API_URL + path, (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
+  );
 }
 
 export async function pressButton(page: Page, name: string | RegExp) {

@@ -6,11 +6,15 @@ import { expect } from './fixtures';
 
 /** Lets sheets, fades and the theme change finish. */
 const SETTLE_MS = 600;
+const SCREENSHOT_TIMEOUT_MS = 60_000;
 
 const PHONE = { width: 390, height: 844 };
 const DEFAULT_PROFILE = { viewport: PHONE, colorScheme: 'light', languageTag: 'en-US', fontScale: 1 } as const;
 
-/** The default profile is last, so that a test continues in it. */
+/**
+ * The default profile is last, so that a test continues in it. large-text follows a profile in its own language,
+ * because a language change mounts new elements, which setFontScale would miss.
+ */
 const DEVICE_PROFILES = {
   'small-spanish': { ...DEFAULT_PROFILE, viewport: { width: 320, height: 640 }, languageTag: 'es-ES' },
   'tablet-chinese': {
@@ -19,8 +23,8 @@ const DEVICE_PROFILES = {
     colorScheme: 'dark',
     languageTag: 'zh-CN',
   },
-  'large-text': { ...DEFAULT_PROFILE, fontScale: 2 },
   dark: { ...DEFAULT_PROFILE, colorScheme: 'dark' },
+  'large-text': { ...DEFAULT_PROFILE, fontScale: 2 },
   light: DEFAULT_PROFILE,
 } as const;
 
@@ -32,7 +36,7 @@ export async function captureScreen(page: Page, name: string) {
     await setDeviceLanguage(page, languageTag);
     await setFontScale(page, fontScale);
     await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: `screenshots/${name}-${profileName}.png` });
+    await page.screenshot({ path: `screenshots/${name}-${profileName}.png`, timeout: SCREENSHOT_TIMEOUT_MS });
     if (profileName === colorScheme) await expectAccessible(page, `${name} in ${colorScheme}`);
   }
 }

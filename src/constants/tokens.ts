@@ -10,6 +10,7 @@ export const sizes = {
   header: 56,
   icon: 22,
   smallIcon: 18,
+  maxFormWidth: 440,
   maxContentWidth: 680,
 } as const;
 
@@ -19,6 +20,7 @@ export const fonts = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  boldItalic: 'Inter_700Bold_Italic',
   monospace: 'JetBrainsMono_400Regular',
 } as const;
 

@@ -9,7 +9,7 @@ import { isModelLocked } from './use-models';
 export type StoreReason = 'insufficient_credits' | 'plan_required';
 
 export function openStore(reason?: StoreReason) {
-  router.push({ pathname: '/store', params: reason && { reason } });
+  router.navigate({ pathname: '/store', params: reason && { reason } });
 }
 
 /**

@@ -9,8 +9,11 @@ export interface SecureStorage {
   removeItem(key: SecureKey): Promise<void>;
 }
 
+/** By default iOS refuses a read while the phone is locked, and a launch at that time would start signed out. */
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
 export const deviceSecureStorage: SecureStorage = {
-  getItem: (key) => SecureStore.getItemAsync(key),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value),
-  removeItem: (key) => SecureStore.deleteItemAsync(key),
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };

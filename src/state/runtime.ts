@@ -9,7 +9,7 @@ import type { Services } from '@/services/services';
 import { draftActions } from './chat/drafts';
 import { createQueryClient, createQueryPersister } from './query-client';
 import { sessionEnded } from './session';
-import { endSession, restoreSession } from './session-actions';
+import { endRevokedSession, restoreSession } from './session-actions';
 import { createStore, type AppStore, type ThunkDependencies } from './store';
 
 /** Change this when a cached response no longer fits its type. */
@@ -29,7 +29,7 @@ export function createRuntime(services: Services): Runtime {
   connectApi({
     transport: services.transport,
     getToken: () => store.getState().session.credentials?.token,
-    onUnauthorized: () => void store.dispatch(endSession()),
+    onUnauthorized: () => store.dispatch(endRevokedSession()),
     onUnreachable: () => connectivity.checkServer(),
   });
   const connectivity = startConnectivityMonitor();

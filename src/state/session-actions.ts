@@ -1,7 +1,7 @@
 import type { SignInResult } from '@/services/api/generated';
 
 import { accountQuery } from './queries';
-import { sessionEnded, sessionStarted, type Credentials } from './session';
+import { selectIsSignedIn, sessionEnded, sessionRevoked, sessionStarted, type Credentials } from './session';
 import type { AppThunk } from './store';
 
 export function restoreSession(): AppThunk<Promise<void>> {
@@ -24,6 +24,15 @@ export function startSession({ token, user }: SignInResult): AppThunk<Promise<vo
     dispatch(sessionStarted(credentials));
     // A guest that joins an existing account gains that account's data.
     if (previousUserId && previousUserId !== user.id) await queryClient.invalidateQueries();
+  };
+}
+
+/** Ends a session that the server rejected, and records that for the sign-in screen. */
+export function endRevokedSession(): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectIsSignedIn(getState())) return;
+    void dispatch(endSession());
+    dispatch(sessionRevoked());
   };
 }
 

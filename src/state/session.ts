@@ -7,22 +7,24 @@ export interface Credentials {
 
 interface SessionState {
   credentials?: Credentials;
+  /** The server, not the user, ended the last session. */
+  wasRevoked?: boolean;
 }
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: {} as SessionState,
   reducers: {
-    sessionStarted(state, action: PayloadAction<Credentials>) {
-      state.credentials = action.payload;
-    },
+    sessionStarted: (_state, action: PayloadAction<Credentials>) => ({ credentials: action.payload }),
     /** Every slice that holds a user's data resets on this action. */
     sessionEnded: () => ({}),
+    sessionRevoked: () => ({ wasRevoked: true }),
   },
   selectors: {
     selectIsSignedIn: (state) => state.credentials !== undefined,
+    selectWasRevoked: (state) => state.wasRevoked ?? false,
   },
 });
 
-export const { sessionStarted, sessionEnded } = sessionSlice.actions;
-export const { selectIsSignedIn } = sessionSlice.selectors;
+export const { sessionStarted, sessionEnded, sessionRevoked } = sessionSlice.actions;
+export const { selectIsSignedIn, selectWasRevoked } = sessionSlice.selectors;

@@ -3,6 +3,7 @@ export function isSafeLink(url: string): boolean {
   return /^(https?:\/\/|mailto:)/i.test(url);
 }
 
+/** Returns the host of `url` without "www.", or `url` itself if it cannot be parsed. */
 export function getDisplayHost(url: string): string {
-  return new URL(url).hostname.replace(/^www\./, '');
+  return URL.canParse(url) ? new URL(url).hostname.replace(/^www\./, '') : url;
 }

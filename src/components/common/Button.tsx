@@ -14,6 +14,7 @@ const VARIANTS = {
   tonal: { content: 'onPrimaryContainer', background: 'primaryContainer' },
   destructive: { content: 'onError', background: 'error' },
   outlined: { content: 'onSurface', background: 'surface', border: 'outlineVariant' },
+  outlinedDestructive: { content: 'error', background: 'surface', border: 'outlineVariant' },
   text: { content: 'primary' },
 } satisfies Record<string, VariantColors>;
 
@@ -77,10 +78,15 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.button,
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.pill,
     borderWidth: 1,
   },
-  compact: { minHeight: sizes.touchTarget - 2 * spacing.xs, paddingHorizontal: spacing.md + spacing.xxs, gap: 6 },
+  compact: {
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
+    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingVertical: spacing.xs,
+    gap: 6,
+  },
   label: { flexShrink: 1 },
 });

@@ -21,10 +21,13 @@ interface ChipGroupProps<Value> {
   options: readonly ChipOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Continues on further lines instead of scrolling. */
+  isWrapping?: boolean;
 }
 
 /** A row of pills that scrolls sideways. The selected one is inverted. */
-export function ChipGroup<Value extends string | number>({ label, options, value, onChange }: ChipGroupProps<Value>) {
+export function ChipGroup<Value extends string | number>(props: ChipGroupProps<Value>) {
+  const { label, options, value, onChange, isWrapping } = props;
   const styles = useStyles();
 
   function selectOption(option: ChipOption<Value>) {
@@ -34,12 +37,13 @@ export function ChipGroup<Value extends string | number>({ label, options, value
 
   return (
     <ScrollView
-      horizontal
+      horizontal={!isWrapping}
+      scrollEnabled={!isWrapping}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View role="radiogroup" aria-label={label} style={[styles.group, isWrapping && styles.wrapping]}>
         {options.map((option) => {
           const isSelected = option.value === value;
           const color = isSelected ? 'inverseOnSurface' : 'onSurface';
@@ -81,8 +85,9 @@ export function Tag({ label, icon, isAccented }: { label: string; icon?: IconNam
 
 const useStyles = createStyles(({ colors }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  group: { flexDirection: 'row', gap: spacing.sm },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  group: { flexDirection: 'row', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { spacing } from '@/constants/tokens';
+import { sizes, spacing } from '@/constants/tokens';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -23,15 +23,17 @@ export function EmptyState({ icon, title, message, action, isError }: EmptyState
       <AppText role="heading" variant="heading" align="center" style={styles.spaced}>
         {title}
       </AppText>
-      <AppText color="onSurfaceVariant" align="center">
+      <AppText color="onSurfaceVariant" align="center" style={styles.message}>
         {message}
       </AppText>
-      {action && <Button {...action} style={styles.spaced} />}
+      {action && <Button {...action} style={[styles.spaced, styles.action]} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xxl },
+  action: { minWidth: 160 },
+  message: { maxWidth: sizes.maxFormWidth },
   spaced: { marginTop: spacing.md },
 });

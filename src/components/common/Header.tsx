@@ -20,13 +20,7 @@ export function navigateBack() {
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }) {
   return (
     <View style={[styles.header, styles.tabHeader]}>
-      <AppText
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
-        style={styles.title}
-      >
+      <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
         {title}
       </AppText>
       {children}

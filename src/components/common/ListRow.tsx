@@ -14,7 +14,7 @@ interface ListRowProps {
   description?: string;
   icon?: IconName;
   tint?: Tint;
-  /** Short text at the right. */
+  /** Short text at the right of the title. */
   value?: string;
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
@@ -29,20 +29,22 @@ export function ListRow(props: ListRowProps) {
     <>
       {icon && <IconTile icon={icon} tint={isDestructive ? 'red' : tint} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'onSurface'}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'onSurface'} style={styles.text}>
+            {title}
+          </AppText>
+          {value !== undefined && (
+            <AppText color="onSurfaceVariant" align="right" style={styles.value}>
+              {value}
+            </AppText>
+          )}
+        </View>
         {description !== undefined && (
           <AppText variant="caption" color="onSurfaceVariant">
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="onSurfaceVariant" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing === undefined ? onPress && <Icon name="chevron-right" /> : trailing}
     </>
   );
@@ -65,5 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md - spacing.xxs,
   },
   text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   value: { flexShrink: 1, maxWidth: '50%' },
 });

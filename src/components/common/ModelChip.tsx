@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/tokens';
 import { useModels } from '@/hooks/use-models';
+import { useIsNarrowWindow } from '@/hooks/use-narrow-window';
 import { createStyles } from '@/hooks/use-theme';
 import type { ModelInfo } from '@/services/api/generated';
 
@@ -13,9 +14,6 @@ import { ModelAvatar } from './ModelAvatar';
 import { ModelSheet } from './ModelSheet';
 import { Skeleton } from './Skeleton';
 import { Touchable } from './Touchable';
-
-/** In a narrower window the model's name needs the avatar's width. */
-const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 interface ModelChipProps {
   model: ModelInfo | undefined;
@@ -29,7 +27,7 @@ export function ModelChip({ model, footnote, onSelect }: ModelChipProps) {
   const styles = useStyles();
   const models = useModels('chat', 'search');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_WINDOW_WIDTH;
+  const hasAvatar = !useIsNarrowWindow();
   if (!model) return <Skeleton width={112} height={40} borderRadius={radius.pill} />;
 
   return (

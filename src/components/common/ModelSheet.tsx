@@ -82,6 +82,11 @@ function ModelRow({ model, isSelected, onPress }: { model: ModelInfo; isSelected
           {model.supportsVision && <Tag label={t('common.models.vision')} />}
           {model.kind === 'search' && <Tag label={t('common.models.filters.search')} />}
           {model.supportsReasoning && <Tag label={t('common.models.reasoning')} />}
+          {isLocked && (
+            <View style={styles.lock}>
+              <Tag label={t('common.plans.plus')} icon="lock-outline" isAccented />
+            </View>
+          )}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="onSurfaceVariant">
@@ -92,7 +97,6 @@ function ModelRow({ model, isSelected, onPress }: { model: ModelInfo; isSelected
           {t('common.models.price', { count: model.costPer1kTokens ?? 0 })}
         </AppText>
       </View>
-      {isLocked && <Tag label={t('common.plans.plus')} icon="lock-outline" isAccented />}
       {isSelected && !isLocked && <Icon name="check-circle" color="primary" />}
     </Card>
   );
@@ -101,5 +105,6 @@ function ModelRow({ model, isSelected, onPress }: { model: ModelInfo; isSelected
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   text: { flex: 1 },
-  name: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: 6 },
+  name: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: 6, rowGap: spacing.xxs },
+  lock: { marginLeft: 'auto' },
 });

@@ -31,7 +31,7 @@ export function Screen({ header, footer, backdrop, isTab, children }: ScreenProp
     <View style={[styles.screen, safeArea]}>
       {backdrop}
       <View style={styles.column}>
-        {header}
+        {header ?? <View style={styles.headerSpace} />}
         <OfflineBanner />
         {children}
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -58,6 +58,7 @@ export function ScrollContent({ children }: { children: ReactNode }) {
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  headerSpace: { height: spacing.sm },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

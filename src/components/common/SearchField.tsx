@@ -23,6 +23,7 @@ export function SearchField({ label, value, autoFocus, onChangeText }: SearchFie
       autoFocus={autoFocus}
       onChangeText={onChangeText}
       maxLength={MAX_SEARCH_LENGTH}
+      maxFontSizeMultiplier={1.4}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

@@ -21,7 +21,7 @@ export function Skeleton({ width = '100%', height, borderRadius = radius.control
     opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_MS }), -1, true));
   }, [opacity]);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[{ width, height, borderRadius, backgroundColor: colors.surfaceVariant }, pulse]} />;
+  return <Animated.View style={[{ width, height, borderRadius, backgroundColor: colors.outlineVariant }, pulse]} />;
 }
 
 export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {

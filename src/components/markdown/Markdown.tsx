@@ -5,12 +5,12 @@ import { useMarkdown } from 'react-native-marked';
 import { spacing } from '@/constants/tokens';
 import type { Source } from '@/services/api/generated';
 import { createBlockSplitter, isRightToLeft, prepareBlocks, splitBlocks } from '@/utils/markdown/blocks';
-import { ReplyTokenizer } from '@/utils/markdown/tokenizer';
+import { RenderedReplyTokenizer } from '@/utils/markdown/tokenizer';
 
 import { MarkdownContext } from './MarkdownElements';
 import { groupNodes, renderer } from './renderer';
 
-const PARSE_OPTIONS = { renderer, tokenizer: new ReplyTokenizer() };
+const PARSE_OPTIONS = { renderer, tokenizer: new RenderedReplyTokenizer() };
 
 interface MarkdownProps {
   text: string;
@@ -36,7 +36,7 @@ export function Markdown({ text, isStreaming = false, sources }: MarkdownProps) 
 const MarkdownBlock = memo(function MarkdownBlock({ source, sources }: { source: string; sources?: Source[] }) {
   const nodes = useMarkdown(source, PARSE_OPTIONS);
   const isRtl = isRightToLeft(source);
-  return <MarkdownContext value={{ sources, isRtl }}>{groupNodes(nodes)}</MarkdownContext>;
+  return <MarkdownContext value={{ blockSource: source, sources, isRtl }}>{groupNodes(nodes)}</MarkdownContext>;
 });
 
 const styles = StyleSheet.create({ blocks: { gap: spacing.md } });

@@ -11,29 +11,53 @@ import type { Source } from '@/services/api/generated';
 const HEADING_VARIANTS = ['heading', 'subheading'] as const;
 
 /** What the elements of one block know about it. */
-export const MarkdownContext = createContext<{ sources?: Source[]; isRtl: boolean }>({ isRtl: false });
+export const MarkdownContext = createContext<{ blockSource: string; sources?: Source[]; isRtl: boolean }>({
+  blockSource: '',
+  isRtl: false,
+});
 
 /** Whether an element is within a line of text, where it cannot be a block. */
 export const InsideTextContext = createContext(false);
 
-export function Paragraph({ headingDepth, children }: { headingDepth?: number; children: ReactNode }) {
+const EmphasisContext = createContext({ isBold: false, isItalic: false });
+
+interface ParagraphProps {
+  headingDepth?: number;
+  align?: 'left' | 'center' | 'right' | null;
+  children: ReactNode;
+}
+
+export function Paragraph({ headingDepth, align, children }: ParagraphProps) {
   const styles = useStyles();
   const { isRtl } = use(MarkdownContext);
   const variant = headingDepth ? (HEADING_VARIANTS[headingDepth - 1] ?? 'bodyStrong') : 'body';
   return (
-    <AppText role={headingDepth ? 'heading' : undefined} variant={variant} style={isRtl && styles.rightToLeft}>
-      <InsideTextContext value>{children}</InsideTextContext>
+    <AppText
+      role={headingDepth ? 'heading' : undefined}
+      variant={variant}
+      style={[isRtl && styles.rightToLeft, align && { textAlign: align }]}
+    >
+      <InsideTextContext value>
+        <EmphasisContext value={{ isBold: !!headingDepth, isItalic: false }}>{children}</EmphasisContext>
+      </InsideTextContext>
     </AppText>
   );
 }
 
-export function Inline({
-  kind,
-  children,
-}: {
-  kind: 'strong' | 'emphasis' | 'deleted' | 'code' | 'cursor';
-  children?: ReactNode;
-}) {
+/** Each weight and slant is its own font family, so nested emphasis selects the family that has both. */
+export function Emphasis(props: { isBold?: boolean; isItalic?: boolean; children: ReactNode }) {
+  const outer = use(EmphasisContext);
+  const isBold = props.isBold ?? outer.isBold;
+  const isItalic = props.isItalic ?? outer.isItalic;
+  const boldFamily = isItalic ? fonts.boldItalic : fonts.bold;
+  return (
+    <Text style={{ fontFamily: isBold ? boldFamily : fonts.italic }}>
+      <EmphasisContext value={{ isBold, isItalic }}>{props.children}</EmphasisContext>
+    </Text>
+  );
+}
+
+export function Inline({ kind, children }: { kind: 'deleted' | 'code' | 'footnote' | 'cursor'; children?: ReactNode }) {
   return <Text style={useStyles()[kind]}>{children}</Text>;
 }
 
@@ -96,10 +120,9 @@ export function List({ items, startNumber }: { items: ReactNode[]; startNumber?:
 
 const useStyles = createStyles(({ colors, typography }) => ({
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
-  strong: { fontFamily: fonts.bold },
-  emphasis: { fontFamily: fonts.italic },
   deleted: { textDecorationLine: 'line-through' },
   code: { fontFamily: fonts.monospace, fontSize: typography.code.fontSize, backgroundColor: colors.pressed },
+  footnote: { fontFamily: fonts.semibold, color: colors.primary },
   cursor: { color: colors.primary },
   link: { color: colors.primary, textDecorationLine: 'underline' },
   citation: {

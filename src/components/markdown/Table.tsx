@@ -1,30 +1,43 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '@/constants/tokens';
-import { createStyles } from '@/hooks/use-theme';
+import { createStyles, useAppTheme } from '@/hooks/use-theme';
+import { listTableColumns } from '@/utils/markdown/table-columns';
 
-import { Inline, Paragraph } from './MarkdownElements';
+import { Emphasis, MarkdownContext, Paragraph } from './MarkdownElements';
 
-const MIN_COLUMN_WIDTH = 132;
+const MIN_COLUMN_WIDTH_EM = 2.5;
+const MAX_COLUMN_WIDTH_EM = 13;
+/** For a table inside a list or a quote, whose columns listTableColumns does not describe. */
+const DEFAULT_COLUMN_WIDTH_EM = 8;
 
-/** The first row is the header. Columns share the width equally, and scroll sideways when they do not fit. */
+/** The first row is the header. Columns fit their text, and scroll sideways when they exceed the width. */
 export function Table({ rows }: { rows: ReactNode[][] }) {
   const styles = useStyles();
-  const width = (rows[0]?.length ?? 0) * MIN_COLUMN_WIDTH;
+  const { typography } = useAppTheme();
+  const fontSize = typography.body.fontSize * useWindowDimensions().fontScale;
+  // react-native-marked passes a table's renderer neither the alignments nor the text.
+  const columns = listTableColumns(use(MarkdownContext).blockSource);
+  const widths = (rows[0] ?? []).map((_, index) => {
+    const widthEm = columns[index]?.widthEm ?? DEFAULT_COLUMN_WIDTH_EM;
+    return Math.min(Math.max(widthEm, MIN_COLUMN_WIDTH_EM), MAX_COLUMN_WIDTH_EM) * fontSize + 2 * spacing.md;
+  });
+
   return (
-    <ScrollView
-      horizontal
-      testID="markdown-table"
-      style={styles.frame}
-      contentContainerStyle={[styles.content, { width }]}
-    >
-      <View role="table" style={styles.table}>
+    <ScrollView horizontal testID="markdown-table" style={styles.frame} contentContainerStyle={styles.grown}>
+      <View role="table" style={styles.grown}>
         {rows.map((cells, rowIndex) => (
           <View key={rowIndex} role="row" style={[styles.row, rowIndex > 0 && styles.bodyRow]}>
             {cells.map((cell, columnIndex) => (
-              <View key={columnIndex} role={rowIndex === 0 ? 'columnheader' : 'cell'} style={styles.cell}>
-                <Paragraph>{rowIndex === 0 ? <Inline kind="strong">{cell}</Inline> : cell}</Paragraph>
+              <View
+                key={columnIndex}
+                role={rowIndex === 0 ? 'columnheader' : 'cell'}
+                style={[styles.cell, { width: widths[columnIndex] }]}
+              >
+                <Paragraph align={columns[columnIndex]?.align}>
+                  {rowIndex === 0 ? <Emphasis isBold>{cell}</Emphasis> : cell}
+                </Paragraph>
               </View>
             ))}
           </View>
@@ -41,9 +54,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.background,
   },
-  content: { flexGrow: 1 },
-  table: { flex: 1 },
+  grown: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
-  cell: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  cell: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 }));

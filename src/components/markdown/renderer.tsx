@@ -8,7 +8,7 @@ import { parseEmbed } from '@/utils/markdown/tokenizer';
 
 import { CodeBlock } from './CodeBlock';
 import { Formula } from './Formula';
-import { Citation, Inline, Link, List, Paragraph, Quote, Rule, Stack } from './MarkdownElements';
+import { Citation, Emphasis, Inline, Link, List, Paragraph, Quote, Rule, Stack } from './MarkdownElements';
 import { Table } from './Table';
 
 /** Identifies nodes by position, without keys, so that a growing block updates in place. */
@@ -29,6 +29,9 @@ function renderEmbed(raw: string): ReactNode {
       return <Formula tex={embed.tex} isBlock={embed.isBlock} />;
     case 'citation':
       return <Citation number={embed.number} />;
+    case 'footnote':
+      // A hair space separates adjacent marks.
+      return <Inline kind="footnote">{`\u200A${embed.mark}`}</Inline>;
     case 'lineBreak':
       return '\n';
     case 'text':
@@ -60,8 +63,8 @@ export const renderer: RendererInterface = {
   // A list of nodes is a whole line of text; a string is a run within one.
   text: (content) =>
     Array.isArray(content) ? <Paragraph>{groupNodes(content)}</Paragraph> : <Text>{renderContent(content)}</Text>,
-  strong: (content) => <Inline kind="strong">{renderContent(content)}</Inline>,
-  em: (content) => <Inline kind="emphasis">{renderContent(content)}</Inline>,
+  strong: (content) => <Emphasis isBold>{renderContent(content)}</Emphasis>,
+  em: (content) => <Emphasis isItalic>{renderContent(content)}</Emphasis>,
   del: (content) => <Inline kind="deleted">{renderContent(content)}</Inline>,
   codespan: (code) => <Inline kind="code">{code}</Inline>,
   link: (content, url) => <Link url={url}>{renderContent(content)}</Link>,

@@ -13,7 +13,10 @@ export function SignedInNavigator() {
   useReceiptDelivery();
   return (
     <VoiceHost>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="store" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
       <JobWatcher />
     </VoiceHost>
   );

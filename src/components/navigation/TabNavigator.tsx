@@ -74,7 +74,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = createStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.outlineVariant, backgroundColor: colors.surface },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
+  // A long label widens its tab, and the others share what remains.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
   indicator: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

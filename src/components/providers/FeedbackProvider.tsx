@@ -6,13 +6,13 @@ import { Snackbar } from 'react-native-paper';
 
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
-import { radius, sizes } from '@/constants/tokens';
+import { radius, sizes, spacing } from '@/constants/tokens';
 import { FeedbackContext, type ConfirmOptions, type Feedback, type SnackbarOptions } from '@/hooks/use-feedback';
 
 const SNACKBAR_MS = 4000;
 const ACTION_SNACKBAR_MS = 7000;
 /** Clears the tab bar and the composer. */
-const SNACKBAR_OFFSET = 108;
+const SNACKBAR_OFFSET = 116;
 
 interface Confirmation extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void;
@@ -88,5 +88,5 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   snackbarLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   snackbarWrapper: { bottom: SNACKBAR_OFFSET, maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
-  snackbar: { borderRadius: radius.control },
+  snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.control },
 });

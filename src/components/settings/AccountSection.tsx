@@ -93,7 +93,7 @@ function SignOutDialog({ user, onClose }: { user: User; onClose: () => void }) {
       {isAnonymous && <Button label={t('settings.signOut.addEmailFirst')} onPress={addEmail} />}
       <Button
         label={t(isAnonymous ? 'settings.signOut.guestConfirm' : 'settings.signOut.action')}
-        variant={isAnonymous ? 'destructive' : 'primary'}
+        variant={isAnonymous ? 'outlinedDestructive' : 'primary'}
         isLoading={signOut.isPending}
         onPress={() => signOut.mutate()}
       />

@@ -50,7 +50,9 @@ export function AppearanceScreen() {
               style={styles.option}
             >
               <Icon name={icon} color={name === mode ? 'primary' : 'onSurfaceVariant'} />
-              <AppText variant="label">{t(`settings.appearance.modes.${name}`)}</AppText>
+              <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
+                {t(`settings.appearance.modes.${name}`)}
+              </AppText>
             </Card>
           ))}
         </View>
@@ -67,7 +69,9 @@ export function AppearanceScreen() {
               style={styles.option}
             >
               <AccentPreview accent={name} isSelected={name === accent} />
-              <AppText variant="label">{t(`settings.appearance.accents.${name}`)}</AppText>
+              <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
+                {t(`settings.appearance.accents.${name}`)}
+              </AppText>
             </Card>
           ))}
         </View>

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,36 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { ModelSheet } from '@/components/common/ModelSheet';
-import { QueryFallback } from '@/components/common/QueryFallback';
 import { SectionLabel } from '@/components/common/SectionLabel';
-import { ListSkeleton } from '@/components/common/Skeleton';
 import { useModel, useModels } from '@/hooks/use-models';
 import { useUpdateSettings } from '@/hooks/use-settings';
 import type { Settings } from '@/services/api/generated';
-import { settingsQuery } from '@/state/queries';
 
 import { SliderRow } from './SliderRow';
 
 const MAX_TEMPERATURE = 1.5;
 
-export function AssistantSection() {
-  const { t } = useTranslation();
-  const query = useQuery(settingsQuery);
-  return (
-    <>
-      <SectionLabel>{t('settings.sections.assistant')}</SectionLabel>
-      {query.data ? (
-        <AssistantRows settings={query.data} />
-      ) : (
-        <RowCard>
-          <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />
-        </RowCard>
-      )}
-    </>
-  );
-}
-
-function AssistantRows({ settings }: { settings: Settings }) {
+export function AssistantSection({ settings }: { settings: Settings }) {
   const { t } = useTranslation();
   const models = useModels('chat', 'search');
   const defaultModel = useModel(settings.defaultModelId);
@@ -43,6 +22,7 @@ function AssistantRows({ settings }: { settings: Settings }) {
   const [isChoosingModel, setIsChoosingModel] = useState(false);
   return (
     <>
+      <SectionLabel>{t('settings.sections.assistant')}</SectionLabel>
       <RowCard>
         <ListRow
           icon="robot-outline"

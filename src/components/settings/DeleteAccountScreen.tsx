@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -7,6 +8,7 @@ import { StackHeader } from '@/components/common/Header';
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen, ScrollContent } from '@/components/common/Screen';
+import { spacing } from '@/constants/tokens';
 import { useDeleteAccountMutation, useExportAccountMutation } from '@/hooks/settings/use-account-actions';
 import { useAccount } from '@/hooks/use-account';
 import { useShowFailure } from '@/hooks/use-failure';
@@ -33,24 +35,8 @@ export function DeleteAccountScreen() {
     if (isConfirmed) deleteAccount.mutate();
   }
 
-  const footer = (
-    <>
-      <Button
-        variant="outlined"
-        label={t('settings.deletion.exportFirst')}
-        isLoading={exportAccount.isPending}
-        onPress={() => exportAccount.mutate()}
-      />
-      <Button
-        variant="destructive"
-        label={t('settings.deletion.action')}
-        isLoading={deleteAccount.isPending}
-        onPress={() => void confirmDeletion()}
-      />
-    </>
-  );
   return (
-    <Screen header={<StackHeader title={t('settings.deletion.title')} />} footer={footer}>
+    <Screen header={<StackHeader title={t('settings.deletion.title')} />}>
       <ScrollContent>
         <IconBadge icon="account-remove-outline" isError />
         <AppText role="heading" variant="heading" align="center">
@@ -81,7 +67,23 @@ export function DeleteAccountScreen() {
             />
           </RowCard>
         )}
+        <View style={styles.actions}>
+          <Button
+            variant="outlined"
+            label={t('settings.deletion.exportFirst')}
+            isLoading={exportAccount.isPending}
+            onPress={() => exportAccount.mutate()}
+          />
+          <Button
+            variant="destructive"
+            label={t('settings.deletion.action')}
+            isLoading={deleteAccount.isPending}
+            onPress={() => void confirmDeletion()}
+          />
+        </View>
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: spacing.sm, marginTop: 'auto', paddingTop: spacing.sm } });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { RowCard } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen, ScrollContent } from '@/components/common/Screen';
@@ -64,11 +64,11 @@ function DeviceRow({ session }: { session: DeviceSession }) {
       }
       trailing={
         !session.isCurrent && (
-          <Button
-            isCompact
-            variant="outlined"
+          <IconButton
+            icon="logout"
+            color="error"
             label={t('settings.signOut.action')}
-            isLoading={revokeSession.isPending}
+            isDisabled={revokeSession.isPending}
             onPress={() => void confirmRevocation()}
           />
         )

@@ -25,6 +25,7 @@ export function InstructionPresets({ prompt, onChange }: { prompt: string; onCha
       <View key={name}>
         <SectionLabel>{title}</SectionLabel>
         <ChipGroup
+          isWrapping
           label={title}
           options={options}
           value={sentences.find((sentence) => prompt.includes(sentence))}

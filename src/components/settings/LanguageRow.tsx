@@ -11,6 +11,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { spacing } from '@/constants/tokens';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import type { Settings } from '@/services/api/generated';
+import { playHaptic } from '@/services/haptics';
 import { LANGUAGE_NAMES, LANGUAGES, matchLanguage } from '@/utils/language';
 
 type LanguageChoice = Settings['uiLanguage'];
@@ -29,6 +30,7 @@ export function LanguageRow() {
   };
 
   function chooseLanguage(uiLanguage: LanguageChoice) {
+    playHaptic('select');
     setIsChoosing(false);
     updateSettings({ uiLanguage });
   }

@@ -6,15 +6,13 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Logo } from '@/components/common/Logo';
-import { Skeleton } from '@/components/common/Skeleton';
-import { radius, spacing } from '@/constants/tokens';
+import { spacing } from '@/constants/tokens';
 import type { User } from '@/services/api/generated';
 
 const LOGO_SIZE = 44;
 
-export function ProfileCard({ user }: { user: User | undefined }) {
+export function ProfileCard({ user }: { user: User }) {
   const { t } = useTranslation();
-  if (!user) return <Skeleton height={LOGO_SIZE + 2 * spacing.lg} borderRadius={radius.card} />;
   return (
     <Card style={styles.card}>
       <Logo size={LOGO_SIZE} />
@@ -30,6 +28,7 @@ export function ProfileCard({ user }: { user: User | undefined }) {
           variant="tonal"
           label={t('settings.email.add')}
           onPress={() => router.push('/settings/email')}
+          style={styles.button}
         />
       )}
     </Card>
@@ -38,5 +37,7 @@ export function ProfileCard({ user }: { user: User | undefined }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, minWidth: '35%' },
+  // The text takes nearly all free width, unless the button has wrapped to its own line.
+  text: { flex: 100, minWidth: '35%' },
+  button: { flexGrow: 1 },
 });

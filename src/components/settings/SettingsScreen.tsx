@@ -1,15 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/common/Card';
 import { TabHeader } from '@/components/common/Header';
 import { ListRow } from '@/components/common/ListRow';
+import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen, ScrollContent } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { VoiceSection } from '@/components/voice/VoiceSettings';
-import { useAccount } from '@/hooks/use-account';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAppearance } from '@/state/appearance';
+import { accountQuery, settingsQuery } from '@/state/queries';
 
 import { AccountSection } from './AccountSection';
 import { AssistantSection } from './AssistantSection';
@@ -18,13 +20,28 @@ import { ProfileCard } from './ProfileCard';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const user = useAccount();
+  const account = useQuery(accountQuery);
+  const settings = useQuery(settingsQuery);
   const { mode, accent } = useAppSelector(selectAppearance);
+  const header = <TabHeader title={t('common.tabs.settings')} />;
+
+  if (!account.data || !settings.data) {
+    const query = {
+      error: account.error ?? settings.error,
+      isFetching: account.isFetching || settings.isFetching,
+      refetch: () => Promise.all([account.refetch(), settings.refetch()]),
+    };
+    return (
+      <Screen isTab header={header}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
   return (
-    <Screen isTab header={<TabHeader title={t('common.tabs.settings')} />}>
+    <Screen isTab header={header}>
       <ScrollContent>
-        <ProfileCard user={user} />
-        <AssistantSection />
+        <ProfileCard user={account.data} />
+        <AssistantSection settings={settings.data} />
         <VoiceSection />
 
         <SectionLabel>{t('settings.sections.app')}</SectionLabel>
@@ -46,7 +63,7 @@ export function SettingsScreen() {
           />
         </RowCard>
 
-        {user && <AccountSection user={user} />}
+        <AccountSection user={account.data} />
       </ScrollContent>
     </Screen>
   );

@@ -72,9 +72,10 @@ export function CodeScreen({ onVerified }: { onVerified?: () => void }) {
           <AppText role="heading" variant="title">
             {t('signIn.checkEmail')}
           </AppText>
-          <AppText color="onSurfaceVariant" style={styles.instruction}>
-            {t('signIn.codeInstruction', { email })}
-          </AppText>
+          <View style={styles.instruction}>
+            <AppText color="onSurfaceVariant">{t('signIn.codeInstruction')}</AppText>
+            <AppText variant="bodyStrong">{email}</AppText>
+          </View>
           <CodeField code={code} isInvalid={verifyEmail.isError} onChangeText={changeCode} />
           <FieldError message={verifyEmail.error ? describeFailure(verifyEmail.error) : undefined} />
           <Button
@@ -96,6 +97,9 @@ export function CodeScreen({ onVerified }: { onVerified?: () => void }) {
           ) : (
             <Button label={t('signIn.resend')} variant="text" isLoading={sendEmail.isPending} onPress={resendCode} />
           )}
+          <AppText variant="caption" color="onSurfaceVariant" align="center">
+            {t('signIn.linkHint')}
+          </AppText>
         </View>
       </ScrollContent>
     </Screen>

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Tag } from '@/components/common/Chips';
+import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { spacing } from '@/constants/tokens';
 import { useAccount } from '@/hooks/use-account';
 import { useNow } from '@/hooks/use-now';
+import { createStyles } from '@/hooks/use-theme';
 
 const ADS = [
   { name: 'plus', icon: 'star-four-points', tint: 'violet', href: '/store' },
@@ -20,6 +21,7 @@ const ADS = [
 /** One of Medley's own ads, a different one each hour. Renders nothing unless the user has adsEnabled. */
 export function AdCard({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const user = useAccount();
   const ad = ADS[new Date(useNow()).getHours() % ADS.length];
   if (!user?.adsEnabled || !ad) return null;
@@ -29,15 +31,22 @@ export function AdCard({ style }: { style?: StyleProp<ViewStyle> }) {
       <View style={styles.text}>
         <AppText variant="bodyStrong">{t(`store.ads.${ad.name}.title`)}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
-          {t(`store.ads.${ad.name}.message`)}
+          <AppText variant="label">{t('store.ads.label')}</AppText> · {t(`store.ads.${ad.name}.message`)}
         </AppText>
       </View>
-      <Tag label={t('store.ads.label')} />
+      <Icon name="chevron-right" />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 0,
+    backgroundColor: colors.surfaceVariant,
+  },
   text: { flex: 1 },
-});
+}));

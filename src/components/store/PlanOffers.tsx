@@ -103,6 +103,12 @@ function PlanCard({ offer, isSelected, isCurrent, onPress }: PlanCardProps) {
         <View style={styles.name}>
           <AppText variant="subheading">{t(`common.plans.${offer.plan}`)}</AppText>
           {isCurrent && <Tag label={t('store.plans.current')} icon="check" isAccented />}
+          <AppText variant="subheading" style={styles.price}>
+            {offer.price}{' '}
+            <AppText variant="caption" color="onSurfaceVariant">
+              {t('store.plans.perMonth')}
+            </AppText>
+          </AppText>
         </View>
         <AppText variant="caption" color="onSurfaceVariant">
           {t('store.plans.monthlyCredits', { count: offer.credits })}
@@ -111,20 +117,14 @@ function PlanCard({ offer, isSelected, isCurrent, onPress }: PlanCardProps) {
           {t('store.plans.benefits')}
         </AppText>
       </View>
-      <View style={styles.price}>
-        <AppText variant="subheading">{offer.price}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('store.plans.perMonth')}
-        </AppText>
-      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: spacing.md },
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  text: { flex: 1, minWidth: '40%' },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  text: { flex: 1 },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  price: { alignItems: 'flex-end', marginLeft: 'auto' },
+  price: { marginLeft: 'auto' },
 });

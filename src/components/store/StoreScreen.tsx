@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { navigateBack, StackHeader } from '@/components/common/Header';
+import { NoticeCard } from '@/components/common/NoticeCard';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen, ScrollContent } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
@@ -20,7 +21,6 @@ import { createOffersQuery, type Offer } from '@/state/store-queries';
 import { BalanceCard } from './BalanceCard';
 import { PackOffers } from './PackOffers';
 import { PlanOffers } from './PlanOffers';
-import { StoreNotice } from './StoreNotice';
 
 const REASON_ICONS = { insufficient_credits: 'star-four-points-outline', plan_required: 'lock-outline' } as const;
 const SKELETON_HEIGHTS = [88, 88, 52, 92];
@@ -36,6 +36,7 @@ export function StoreScreen() {
   const restore = useRestoreMutation();
   const { data: user } = account;
   const { data: offers } = offersQuery;
+  const isUnavailable = offers?.length === 0;
   const isDisabled = !isOnline || purchase.isPending || restore.isPending;
 
   function buyOffer(offer: Offer) {
@@ -75,15 +76,15 @@ export function StoreScreen() {
     <Screen header={header}>
       <ScrollContent>
         {reason && (
-          <StoreNotice
+          <NoticeCard
             icon={REASON_ICONS[reason]}
             title={t(`store.reasons.${reason}.title`)}
-            message={t(`store.reasons.${reason}.message`)}
+            message={isUnavailable ? undefined : t(`store.reasons.${reason}.message`)}
           />
         )}
         <BalanceCard user={user} />
         {!offers && <QueryFallback query={offersQuery} skeleton={<OffersSkeleton />} />}
-        {offers?.length === 0 && (
+        {isUnavailable && (
           <EmptyState
             icon="storefront-outline"
             title={t('store.unavailable.title')}

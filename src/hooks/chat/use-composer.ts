@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { MAX_PROMPT_LENGTH } from '@/constants/limits';
-import { stopReply, type Message, type ModelInfo } from '@/services/api/generated';
+import type { Message, ModelInfo } from '@/services/api/generated';
 import { playHaptic } from '@/services/haptics';
 import { draftActions, isPromptEmpty, selectDraft } from '@/state/chat/drafts';
-import { sendDraft } from '@/state/chat/replies';
+import { sendDraft, stopStreamingReplies } from '@/state/chat/replies';
 import { estimatePrice, getMinimumPrice } from '@/utils/chat-price';
 import { countCharacters } from '@/utils/text';
 
@@ -26,12 +26,11 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
   const compareModel = useModel(compareModelId === model?.id ? undefined : compareModelId);
 
   const models = [model, compareModel].filter((candidate) => candidate !== undefined);
-  const streamingReplies = messages.filter(({ status }) => status === 'streaming');
   const characterCount = countCharacters(prompt.text);
   const price = estimatePrice(models, { ...prompt, historyTokens: countHistoryTokens(messages) });
 
   const stopReplies = useMutation({
-    mutationFn: () => Promise.all(streamingReplies.map(({ id }) => stopReply({ path: { id } }))),
+    mutationFn: () => dispatch(stopStreamingReplies(conversationId)),
     onError: showFailure,
   });
 
@@ -53,7 +52,7 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
     characterCount,
     /** Undefined while the estimate is no more than the least that a reply costs. */
     price: price > getMinimumPrice(models.slice(0, 1)) && !isPromptEmpty(prompt) ? price : undefined,
-    isStreaming: streamingReplies.length > 0,
+    isStreaming: messages.some(({ status }) => status === 'streaming'),
     canSend: isOnline && !!model && !sendingPrompt && !isPromptEmpty(prompt) && characterCount <= MAX_PROMPT_LENGTH,
     canStop: isOnline && !stopReplies.isPending,
     changeText: (text: string) => dispatch(draftActions.promptChanged({ conversationId, changes: { text } })),

@@ -9,7 +9,12 @@ import {
   type ConversationUpdate,
 } from '@/services/api/generated';
 import { draftActions } from '@/state/chat/drafts';
-import { createThreadQuery, invalidateConversations, updateThread } from '@/state/chat/queries';
+import {
+  createThreadQuery,
+  invalidateConversations,
+  removeListedConversation,
+  updateThread,
+} from '@/state/chat/queries';
 import { accountQuery } from '@/state/queries';
 import { createFileName } from '@/utils/text';
 
@@ -66,7 +71,7 @@ export function useDeleteConversation(): (conversation: Conversation) => Promise
     queryClient.removeQueries({ queryKey: createThreadQuery(id).queryKey });
     // A reply that was still streaming has been charged.
     void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
-    void invalidateConversations(queryClient);
+    removeListedConversation(queryClient, id);
     showSnackbar({ message: t('chat.conversation.deleted') });
     return true;
   };

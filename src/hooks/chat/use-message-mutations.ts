@@ -1,11 +1,12 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { reportReply, selectMessage, type Message, type ModelInfo } from '@/services/api/generated';
+import { reportReply, type Message, type ModelInfo } from '@/services/api/generated';
 import { playHaptic } from '@/services/haptics';
+import { selectBranch } from '@/state/chat/branches';
 import { draftActions } from '@/state/chat/drafts';
-import { invalidateConversations, updateThread } from '@/state/chat/queries';
 import { regenerateReply, sendPrompt } from '@/state/chat/replies';
 import { getMinimumPrice } from '@/utils/chat-price';
 
@@ -13,6 +14,7 @@ import { useShowFailure } from '../use-failure';
 import { useFeedback } from '../use-feedback';
 import { useCheckAccess } from '../use-paywall';
 import { useAppDispatch } from '../use-store';
+import { RevealMessageContext } from './use-reveal-message';
 
 /** The paid actions on a reply. While one waits for the server, a second tap does nothing. */
 export function useReplyRequests(reply: Message) {
@@ -42,14 +44,14 @@ export function useReplyRequests(reply: Message) {
 
 /** Shows the branch through a message: another version, or the kept reply of a comparison. */
 export function useSelectMessageMutation(conversationId: string) {
-  const queryClient = useQueryClient();
+  const dispatch = useAppDispatch();
+  const revealMessage = use(RevealMessageContext);
   return useMutation({
-    mutationFn: async (id: string) => (await selectMessage({ path: { id } })).data,
+    mutationFn: (messageId: string) => dispatch(selectBranch(conversationId, messageId)),
     onError: useShowFailure(),
-    onSuccess(page) {
+    onSuccess(_result, messageId) {
       playHaptic('select');
-      updateThread(queryClient, conversationId, () => ({ pages: [page], pageParams: [undefined] }));
-      void invalidateConversations(queryClient);
+      revealMessage(messageId);
     },
   });
 }

@@ -1,6 +1,12 @@
 import { infiniteQueryOptions, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 
-import { listConversations, listMessages, type Conversation, type Message } from '@/services/api/generated';
+import {
+  listConversations,
+  listMessages,
+  type Conversation,
+  type ConversationPage,
+  type Message,
+} from '@/services/api/generated';
 
 /** The first page of a conversation that this device has just started has no `conversation` yet. */
 export interface ThreadPage {
@@ -37,6 +43,24 @@ export function createThreadQuery(id: string) {
 
 export function invalidateConversations(queryClient: QueryClient) {
   return queryClient.invalidateQueries({ queryKey: ['conversations'] });
+}
+
+/** Removes a deleted conversation from every cached list, and then refetches them. */
+export function removeListedConversation(queryClient: QueryClient, id: string) {
+  queryClient.setQueriesData<InfiniteData<ConversationPage>>(
+    { queryKey: ['conversations'] },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({ ...page, items: page.items.filter((item) => item.id !== id) })),
+      },
+  );
+  void invalidateConversations(queryClient);
+}
+
+/** Returns the first cached page of a thread, newest message first. */
+export function getNewestMessages(queryClient: QueryClient, id: string): Message[] {
+  return queryClient.getQueryData(createThreadQuery(id).queryKey)?.pages[0]?.items ?? [];
 }
 
 export function updateThread(queryClient: QueryClient, id: string, update: (thread?: Thread) => Thread | undefined) {

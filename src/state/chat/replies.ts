@@ -2,6 +2,7 @@ import { notifyManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type { EventStreamRequest } from '@/services/api/event-stream';
+import { getFailureCode } from '@/services/api/failure';
 import {
   stopReply,
   type ChatRequest,
@@ -21,27 +22,34 @@ import { waitUntilOnline } from '@/services/connectivity';
 import { setCreditBalance } from '../queries';
 import type { AppThunk } from '../store';
 import { draftActions, selectDraft } from './drafts';
-import { createThreadQuery, invalidateConversations, updateThread, type Thread } from './queries';
+import { createThreadQuery, getNewestMessages, invalidateConversations, updateThread, type Thread } from './queries';
 import { outputReceived, selectReplyOutput, streamEnded } from './streams';
-import { appendBranch, changeMessage } from './thread-updates';
+import { appendBranch, changeMessage, findContinuedReply } from './thread-updates';
 
 type Observer = Partial<Pick<ReplyListener, 'onStart' | 'onOutput'>>;
 
 const EMPTY_OUTPUT: ReplyOutput = { text: '', reasoning: '' };
 
-/** Sends the conversation's draft. If the server does not accept it, it returns to the composer and this rejects. */
+/**
+ * Sends the conversation's draft. If the server does not accept it, it returns to the composer and this rejects,
+ * except for a deleted conversation, which the thread's query reports.
+ */
 export function sendDraft(conversationId: string, modelId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { queryClient }) => {
     const { prompt, sendingPrompt, compareModelId } = selectDraft(getState(), conversationId);
     if (sendingPrompt) return;
     const messageId = prompt.messageId ?? randomUUID();
+    // With a parentId, the server refuses a deleted conversation instead of creating it again.
+    const parentId = prompt.editedMessage
+      ? prompt.editedMessage.parentId
+      : findContinuedReply(getNewestMessages(queryClient, conversationId))?.id;
     const request: ChatRequest = {
       conversationId,
       messageId,
       modelId,
       compareModelId: compareModelId === modelId ? undefined : compareModelId,
       text: prompt.text.trim(),
-      parentId: prompt.editedMessage?.parentId,
+      parentId,
       attachmentIds: prompt.attachments.map(({ id }) => id),
     };
     dispatch(draftActions.sendStarted({ conversationId, messageId }));
@@ -51,8 +59,18 @@ export function sendDraft(conversationId: string, modelId: string): AppThunk<Pro
       await dispatch(sendPrompt(request, { onStart }));
     } catch (error) {
       dispatch(draftActions.sendFailed({ conversationId }));
+      if (getFailureCode(error) === 'not_found' && (await dispatch(checkIsDeleted(conversationId)))) return;
       throw error;
     }
+  };
+}
+
+/** Refetches a thread, because a not_found from POST /chat can also mean a missing attachment. */
+function checkIsDeleted(conversationId: string): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { queryClient }) => {
+    const { queryKey } = createThreadQuery(conversationId);
+    await queryClient.invalidateQueries({ queryKey });
+    return getFailureCode(queryClient.getQueryState(queryKey)?.error) === 'not_found';
   };
 }
 
@@ -64,13 +82,22 @@ export function sendPrompt(request: ChatRequest, observer?: Observer): AppThunk<
 /** Answers the prompt of `reply` again. A later reply that is streaming is stopped, because it leaves the thread. */
 export function regenerateReply(reply: Message, modelId: string): AppThunk<Promise<ReplyOutcome>> {
   const body: ReplyRequest = { replyId: randomUUID(), modelId };
-  return async (dispatch, _getState, { queryClient }) => {
-    const thread = queryClient.getQueryData<Thread>(createThreadQuery(reply.conversationId).queryKey);
-    const laterReplies = (thread?.pages[0]?.items ?? []).filter(
-      ({ status, parentId }) => status === 'streaming' && parentId !== reply.parentId,
-    );
-    await Promise.all(laterReplies.map(({ id }) => stopReply({ path: { id } })));
+  return async (dispatch) => {
+    await dispatch(stopStreamingReplies(reply.conversationId, ({ parentId }) => parentId === reply.parentId));
     return dispatch(runStream(reply.conversationId, { path: `/messages/${reply.parentId}/replies`, body }));
+  };
+}
+
+/** Stops the replies that are streaming in a conversation, except those for which isKept returns true. */
+export function stopStreamingReplies(
+  conversationId: string,
+  isKept?: (reply: Message) => boolean,
+): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { queryClient }) => {
+    const replies = getNewestMessages(queryClient, conversationId).filter(
+      (message) => message.status === 'streaming' && !isKept?.(message),
+    );
+    await Promise.all(replies.map(({ id }) => stopReply({ path: { id } })));
   };
 }
 

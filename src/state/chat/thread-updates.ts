@@ -1,4 +1,4 @@
-// Pure edits of a cached thread, whose pages and messages run from newest to oldest.
+// Pure functions on a cached thread, whose pages and messages run from newest to oldest.
 import type { Message } from '@/services/api/generated';
 
 import type { Thread, ThreadPage } from './queries';
@@ -29,6 +29,12 @@ export function appendBranch(thread: Thread | undefined, messages: Message[]): T
     pages: [firstPage, ...pages.slice(pageIndex + 1)],
     pageParams: [undefined, ...thread.pageParams.slice(pageIndex + 1)],
   };
+}
+
+/** Returns the reply that the next prompt follows: the newest, or the first of a comparison that did not fail. */
+export function findContinuedReply(messages: Message[]): Message | undefined {
+  const comparedReplies = messages.filter(({ isComparing }) => isComparing);
+  return comparedReplies.findLast(({ status }) => status !== 'failed') ?? comparedReplies.at(-1) ?? messages[0];
 }
 
 export function changeMessage(thread: Thread | undefined, id: string, changes: Partial<Message>): Thread | undefined {

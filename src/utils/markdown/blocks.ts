@@ -7,6 +7,7 @@ import { ReplyTokenizer } from './tokenizer';
 const OPEN_BLOCK_COUNT = 2;
 const UNCLOSED_MATH = /\\\[(?![^]*\\\])[^]*$|\\\((?![^]*\\\))[^]*$|^\$\$(?![^]*\$\$)[^]*$|\\$/;
 const TASK_MARKER = /^(\s*(?:[-*+]|\d+[.)]) )\[([ xX])\] /gm;
+const FOOTNOTE_DEFINITION = /^(\[\^\d{1,3}\]):/gm;
 
 /** A private-use character that marks where the streaming cursor is drawn. */
 export const CURSOR_MARK = '\uE000';
@@ -56,6 +57,7 @@ export function prepareBlocks(blocks: Block[], isStreaming: boolean): string[] {
     let source = isStreaming && index === blocks.length - 1 ? closeMarkup(block) : block.source;
     if (block.type === 'list')
       source = source.replace(TASK_MARKER, (_, bullet, mark) => `${bullet}${mark === ' ' ? '☐' : '☑'} `);
+    if (block.type === 'paragraph') source = source.replace(FOOTNOTE_DEFINITION, '$1');
     return block.type === 'code' ? source : source + definitions.join('');
   });
 }

@@ -2,6 +2,7 @@ import { Marked, type Token } from 'marked';
 
 import { createBlockSplitter, CURSOR_MARK, isRightToLeft, prepareBlocks, splitBlocks } from './blocks';
 import { convertToPlainText, convertToPreview, lexMarkdown } from './plain-text';
+import { listTableColumns } from './table-columns';
 import { parseEmbed } from './tokenizer';
 
 const MIXED_REPLY = [
@@ -105,6 +106,14 @@ it.each([
 
 it('takes the direction of a block from its first letter', () => {
   expect(['**مرحبا** hello', '1. Hello مرحبا', '```js\n// مرحبا'].map(isRightToLeft)).toEqual([true, false, false]);
+});
+
+it('measures a table column by its longest line of visible text', () => {
+  const [markedUp, plain, chinese] = listTableColumns(
+    '| a | b | c |\n| - | - | - |\n| **wash**<br>dry | wash | 清洗 |',
+  );
+
+  expect([markedUp?.widthEm, chinese?.widthEm]).toEqual([plain?.widthEm, plain?.widthEm]);
 });
 
 it('turns a cut-off excerpt into one plain line', () => {

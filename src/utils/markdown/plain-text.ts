@@ -22,7 +22,7 @@ function joinBlocks(tokens: Token[], separator = '\n\n'): string {
   return tokens.map(convertToken).filter(Boolean).join(separator);
 }
 
-function joinInline(tokens: Token[]): string {
+export function joinInline(tokens: Token[]): string {
   return tokens.map(convertToken).join('');
 }
 
@@ -45,6 +45,7 @@ function convertToken(genericToken: Token): string {
     case 'html': {
       const embed = parseEmbed(token.raw);
       if (embed.kind === 'math') return embed.tex;
+      if (embed.kind === 'footnote') return embed.mark;
       return embed.kind === 'lineBreak' ? '\n' : token.raw;
     }
     case 'br':

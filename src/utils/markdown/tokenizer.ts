@@ -7,15 +7,18 @@ const BRACKET_MATH = /^(?:\\\([^]+?\\\)|\\\[[^]+?\\\])/;
 /** As in Pandoc: no space inside either dollar and no digit after the second, so that prices stay text. */
 const DOLLAR_MATH = /^(?:\$\$[^]+?\$\$|\$(?!\s)[^$\n`]*[^\s$\\`]\$(?!\d))/;
 const CITATION = /^\[\d{1,2}\](?!\()/;
+const FOOTNOTE = /^\[\^\d{1,3}\]/;
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 export type Embed =
   | { kind: 'math'; tex: string; isBlock: boolean }
   | { kind: 'citation'; number: number }
+  | { kind: 'footnote'; mark: string }
   | { kind: 'lineBreak' }
   | { kind: 'text' };
 
 /**
- * Adds math, citations and CJK emphasis to marked. Math and citations become `html` tokens, the only
+ * Adds math, citations, footnotes and CJK emphasis to marked. The first three become `html` tokens, the only
  * kind that react-native-marked hands to a renderer verbatim; parseEmbed tells them apart.
  */
 export class ReplyTokenizer extends Tokenizer {
@@ -23,6 +26,11 @@ export class ReplyTokenizer extends Tokenizer {
   override html(source: string): Tokens.HTML | undefined {
     const raw = DISPLAY_MATH_BLOCK.exec(source)?.[0];
     return raw === undefined ? undefined : { type: 'html', raw, text: raw, block: true, pre: false };
+  }
+
+  /** Leaves a footnote as a paragraph. marked would take a one-word footnote for a link definition, and hide it. */
+  override def(source: string) {
+    return source.trimStart().startsWith('[^') ? undefined : super.def(source);
   }
 
   override paragraph(source: string) {
@@ -42,7 +50,7 @@ export class ReplyTokenizer extends Tokenizer {
     const isDefinedLink = citation !== undefined && citation.slice(1, -1) in this.lexer.tokens.links;
     const raw = isDefinedLink
       ? undefined
-      : (citation ?? BRACKET_MATH.exec(source)?.[0] ?? DOLLAR_MATH.exec(source)?.[0]);
+      : (citation ?? FOOTNOTE.exec(source)?.[0] ?? BRACKET_MATH.exec(source)?.[0] ?? DOLLAR_MATH.exec(source)?.[0]);
     if (raw === undefined) return super.tag(source);
     return { type: 'html', raw, text: raw, block: false, inLink: false, inRawBlock: false };
   }
@@ -65,6 +73,14 @@ export class ReplyTokenizer extends Tokenizer {
   }
 }
 
+/** react-native-marked decodes entities in inline code, so this escapes them for it. */
+export class RenderedReplyTokenizer extends ReplyTokenizer {
+  override codespan(source: string) {
+    const token = super.codespan(source);
+    return token && { ...token, text: token.text.replaceAll('&', '&amp;') };
+  }
+}
+
 const emStrongBesideCjk = markedCjkFriendly().tokenizer?.emStrong;
 
 /** Lets display math interrupt a paragraph. */
@@ -81,6 +97,9 @@ export function parseEmbed(raw: string): Embed {
   const text = raw.trim();
   if (/^<br\s*\/?>$/i.test(text)) return { kind: 'lineBreak' };
   if (text.startsWith('<')) return { kind: 'text' };
+  if (text.startsWith('[^')) {
+    return { kind: 'footnote', mark: text.slice(2, -1).replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(+digit)) };
+  }
   if (text.startsWith('[')) return { kind: 'citation', number: Number(text.slice(1, -1)) };
   const isBlock = text.startsWith('$$') || text.startsWith('\\[');
   const delimiterLength = isBlock || text.startsWith('\\(') ? 2 : 1;

@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,11 +10,13 @@ import { Icon } from '@/components/common/Icon';
 import type { IconName } from '@/constants/icons';
 import { radius, sizes, spacing } from '@/constants/tokens';
 import { useAccount } from '@/hooks/use-account';
+import { useBackHandler } from '@/hooks/use-back-handler';
 import { isModelLocked, useModels } from '@/hooks/use-models';
 import { useAppDispatch } from '@/hooks/use-store';
 import { createStyles } from '@/hooks/use-theme';
 import type { ModelInfo } from '@/services/api/generated';
 import { draftActions, type Draft } from '@/state/chat/drafts';
+import { modelsQuery, settingsQuery } from '@/state/queries';
 
 interface ComposerNoticesProps {
   conversationId: string;
@@ -29,9 +33,12 @@ export function ComposerNotices({ conversationId, model, compareModel, isEditing
   const freeModel = useModels('chat').find(({ tier }) => tier === 'free');
   const changeModels = (changes: Pick<Draft, 'modelId' | 'compareModelId'>) =>
     dispatch(draftActions.modelsChanged({ conversationId, changes }));
+  const cancelEdit = () => dispatch(draftActions.editCancelled({ conversationId }));
+  useBackHandler(useIsFocused() && isEditing, cancelEdit);
 
   return (
     <>
+      {!model && <ModelFailureNotice />}
       {model && freeModel && isModelLocked(model, user) && (
         <Notice icon="lock-outline" text={t('chat.composer.locked', { model: model.displayName })}>
           <Button
@@ -57,15 +64,27 @@ export function ComposerNotices({ conversationId, model, compareModel, isEditing
       )}
       {isEditing && (
         <Notice icon="pencil-outline" text={t('chat.composer.editing')}>
-          <Button
-            label={t('common.cancel')}
-            variant="text"
-            isCompact
-            onPress={() => dispatch(draftActions.editCancelled({ conversationId }))}
-          />
+          <Button label={t('common.cancel')} variant="text" isCompact onPress={cancelEdit} />
         </Notice>
       )}
     </>
+  );
+}
+
+/** Nothing can be sent without the catalog and the default model. */
+function ModelFailureNotice() {
+  const { t } = useTranslation();
+  const failedQueries = [useQuery(modelsQuery), useQuery(settingsQuery)].filter(({ isError }) => isError);
+  if (failedQueries.length === 0) return null;
+  return (
+    <Notice icon="alert-circle-outline" text={t('chat.composer.modelsFailed')}>
+      <Button
+        label={t('common.retry')}
+        variant="text"
+        isCompact
+        onPress={() => failedQueries.forEach((query) => void query.refetch())}
+      />
+    </Notice>
   );
 }
 

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/common/Button';
 import { CreditBalance } from '@/components/common/CreditBalance';
@@ -50,10 +51,8 @@ export function ChatListScreen() {
 
   if (!isSearching && conversations?.length === 0) {
     return (
-      <Screen isTab header={header}>
-        <StarterIdeas onSelect={startChat}>
-          <Button label={t('chat.list.start')} onPress={() => startChat()} />
-        </StarterIdeas>
+      <Screen isTab header={header} footer={<Button label={t('chat.list.start')} onPress={() => startChat()} />}>
+        <StarterIdeas onSelect={startChat} />
       </Screen>
     );
   }
@@ -65,11 +64,13 @@ export function ChatListScreen() {
       </View>
       {!conversations && <QueryFallback query={query} />}
       {conversations?.length === 0 && (
-        <EmptyState
-          icon="text-search"
-          title={t('chat.list.noResultsTitle')}
-          message={t('chat.list.noResultsMessage')}
-        />
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.noResults}>
+          <EmptyState
+            icon="text-search"
+            title={t('chat.list.noResultsTitle')}
+            message={t('chat.list.noResultsMessage')}
+          />
+        </KeyboardAvoidingView>
       )}
       {!!conversations?.length && (
         <ConversationList
@@ -93,6 +94,7 @@ export function ChatListScreen() {
 
 const useStyles = createStyles(({ colors }) => ({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  noResults: { flex: 1 },
   newChat: {
     position: 'absolute',
     right: spacing.lg,

@@ -15,9 +15,12 @@ import { ConversationRow } from './ConversationRow';
 
 /** Lets the last row scroll clear of the New chat button. */
 const BOTTOM_PADDING = 88;
+const ROW_COUNT_BEFORE_AD = 3;
 
 type ListItem =
-  { type: 'label'; key: ConversationGroup } | { type: 'conversation'; key: string; conversation: Conversation };
+  | { type: 'ad'; key: 'ad' }
+  | { type: 'label'; key: ConversationGroup }
+  | { type: 'conversation'; key: string; conversation: Conversation };
 
 interface ConversationListProps {
   conversations: Conversation[];
@@ -38,6 +41,7 @@ export function ConversationList({ conversations, searchText, onRefresh, onEndRe
   }
 
   function renderItem({ item }: { item: ListItem }) {
+    if (item.type === 'ad') return <AdCard style={styles.ad} />;
     if (item.type === 'label') {
       return (
         <View style={styles.label}>
@@ -58,11 +62,10 @@ export function ConversationList({ conversations, searchText, onRefresh, onEndRe
   return (
     <>
       <FlashList
-        data={buildItems(conversations, now)}
+        data={buildItems(conversations, now, searchText === '')}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        ListHeaderComponent={searchText ? null : <AdCard style={styles.ad} />}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
         refreshing={isRefreshing}
@@ -79,7 +82,8 @@ export function ConversationList({ conversations, searchText, onRefresh, onEndRe
   );
 }
 
-function buildItems(conversations: Conversation[], now: number): ListItem[] {
+function buildItems(conversations: Conversation[], now: number, hasAd: boolean): ListItem[] {
+  const conversationBeforeAd = conversations.slice(0, ROW_COUNT_BEFORE_AD).at(-1);
   const items: ListItem[] = [];
   let currentGroup: ConversationGroup | undefined;
   for (const conversation of conversations) {
@@ -87,6 +91,7 @@ function buildItems(conversations: Conversation[], now: number): ListItem[] {
     if (group !== currentGroup) items.push({ type: 'label', key: group });
     currentGroup = group;
     items.push({ type: 'conversation', key: conversation.id, conversation });
+    if (hasAd && conversation === conversationBeforeAd) items.push({ type: 'ad', key: 'ad' });
   }
   return items;
 }

@@ -80,7 +80,7 @@ export function ConversationRow({ conversation, searchText, now, onOpenMenu }: C
             <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
               <HighlightedText text={conversation.title || t('chat.untitled')} searchText={searchText} />
             </AppText>
-            <AppText variant="caption" color="onSurfaceVariant">
+            <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
               {formatListTime(conversation.updatedAt, now, i18n.language)}
             </AppText>
           </View>

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -18,7 +17,7 @@ const IDEAS = [
   { name: 'fun', icon: 'drama-masks', tint: 'green' },
 ] as const;
 
-export function StarterIdeas({ onSelect, children }: { onSelect: (seed: ChatSeed) => void; children?: ReactNode }) {
+export function StarterIdeas({ onSelect }: { onSelect: (seed: ChatSeed) => void }) {
   const { t } = useTranslation();
   const user = useAccount();
   const searchModel = useModels('search').find((model) => !isModelLocked(model, user));
@@ -60,7 +59,6 @@ export function StarterIdeas({ onSelect, children }: { onSelect: (seed: ChatSeed
           </Card>
         ))}
       </View>
-      {children}
     </ScrollView>
   );
 }

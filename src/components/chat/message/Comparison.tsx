@@ -32,11 +32,13 @@ export function Comparison({ replies }: { replies: Message[] }) {
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.comparison}>
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         snapToInterval={cardWidth}
         decelerationRate="fast"
         scrollEventThrottle={64}
         onScroll={({ nativeEvent }) => setPageIndex(nativeEvent.contentOffset.x > cardWidth / 2 ? 1 : 0)}
+        style={styles.scroller}
         contentContainerStyle={styles.cards}
       >
         {replies.map((reply) => (
@@ -90,7 +92,9 @@ function ComparedReply({ reply, width }: { reply: Message; width?: number }) {
 
 const useStyles = createStyles(({ colors }) => ({
   comparison: { gap: spacing.md, paddingBottom: spacing.md },
-  cards: { gap: spacing.md },
+  // The cards scroll through the thread's padding.
+  scroller: { marginHorizontal: -spacing.lg },
+  cards: { gap: spacing.md, paddingHorizontal: spacing.lg },
   card: { gap: spacing.md },
   keep: { marginTop: 'auto' },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 6 },

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -13,10 +13,22 @@ const CARD_WIDTH = 164;
 export function SourceCards({ sources }: { sources: Source[] }) {
   const styles = useStyles();
   const openLink = useOpenLink();
+  const { fontScale } = useWindowDimensions();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.cards}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.cards}
+    >
       {sources.map(({ url, title }, index) => (
-        <Card key={url} role="link" onPress={() => openLink(url)} style={styles.card}>
+        <Card
+          key={url}
+          role="link"
+          onPress={() => openLink(url)}
+          style={[styles.card, { width: CARD_WIDTH * fontScale }]}
+        >
           <View style={styles.origin}>
             <View style={styles.number}>
               <AppText variant="tag" color="onPrimaryContainer">
@@ -37,8 +49,10 @@ export function SourceCards({ sources }: { sources: Source[] }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  cards: { gap: spacing.sm },
-  card: { width: CARD_WIDTH, gap: spacing.xs, padding: spacing.md },
+  // The cards scroll through the parent's padding.
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  card: { gap: spacing.xs, padding: spacing.md },
   origin: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   number: {
     minWidth: 18,

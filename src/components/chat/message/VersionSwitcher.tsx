@@ -33,7 +33,7 @@ function Switcher({ message: { id, conversationId, versionIds } }: { message: Me
         label={t('chat.message.previousVersion')}
         {...getButtonProps(versionIds[index - 1])}
       />
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.position}>
+      <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.4} style={styles.position}>
         {index + 1} / {versionIds.length}
       </AppText>
       <IconButton

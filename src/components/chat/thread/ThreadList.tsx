@@ -5,6 +5,7 @@ import { Platform, View, type FlatList, type NativeScrollEvent, type NativeSynth
 
 import { IconButton } from '@/components/common/IconButton';
 import { spacing } from '@/constants/tokens';
+import { RevealMessageContext, useRevealMessage } from '@/hooks/chat/use-reveal-message';
 import { createStyles, useAppTheme } from '@/hooks/use-theme';
 import type { Message } from '@/services/api/generated';
 import type { Draft } from '@/state/chat/drafts';
@@ -33,6 +34,11 @@ export function ThreadList({ messages, sendingPrompt, onEndReached }: ThreadList
   const { colors } = useAppTheme();
   const listRef = useRef<FlatList>(null);
   const [isAtLatest, setIsAtLatest] = useState(true);
+  const rows = buildThreadRows(messages, sendingPrompt);
+  const reveal = useRevealMessage(
+    listRef,
+    rows.map(({ id }) => id),
+  );
   // A regenerated reply replaces the end of the thread without a prompt being sent.
   const pendingMessageId = sendingPrompt?.messageId ?? getStreamingReplyId(messages);
 
@@ -41,6 +47,7 @@ export function ThreadList({ messages, sendingPrompt, onEndReached }: ThreadList
   }, [pendingMessageId]);
 
   const listProps = {
+    ...reveal.listProps,
     ref: listRef,
     onEndReached,
     onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
@@ -60,18 +67,20 @@ export function ThreadList({ messages, sendingPrompt, onEndReached }: ThreadList
 
   return (
     <View style={styles.list}>
-      <Chat
-        user={USER}
-        messages={buildThreadRows(messages, sendingPrompt).map(createChatMessage)}
-        theme={{ ...defaultTheme, colors: { ...defaultTheme.colors, background: colors.background } }}
-        flatListProps={listProps}
-        renderBubble={renderChild}
-        renderCustomMessage={renderRow}
-        customBottomComponent={renderNothing}
-        onSendPress={renderNothing}
-        usePreviewData={false}
-        disableImageGallery
-      />
+      <RevealMessageContext value={reveal.revealMessage}>
+        <Chat
+          user={USER}
+          messages={rows.map(createChatMessage)}
+          theme={{ ...defaultTheme, colors: { ...defaultTheme.colors, background: colors.background } }}
+          flatListProps={listProps}
+          renderBubble={renderChild}
+          renderCustomMessage={renderRow}
+          customBottomComponent={renderNothing}
+          onSendPress={renderNothing}
+          usePreviewData={false}
+          disableImageGallery
+        />
+      </RevealMessageContext>
       {!isAtLatest && (
         <View style={styles.jumpButton}>
           <IconButton

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { CreditBalance } from '@/components/common/CreditBalance';
-import { EmptyState } from '@/components/common/EmptyState';
 import { navigateBack, StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { ModelChip } from '@/components/common/ModelChip';
@@ -19,7 +18,9 @@ import { draftActions, isPromptEmpty, selectDraft } from '@/state/chat/drafts';
 
 import { Composer } from '../composer/Composer';
 import { ConversationMenu } from '../ConversationMenu';
+import { DeletedThread } from './DeletedThread';
 import { ThreadList } from './ThreadList';
+import { ThreadSkeleton } from './ThreadSkeleton';
 import { StarterIdeas } from '../list/StarterIdeas';
 
 export function ThreadScreen() {
@@ -57,16 +58,7 @@ function Thread({ conversationId }: { conversationId: string }) {
   );
 
   if (query.error && ['not_found', 'invalid_request'].includes(getFailureCode(query.error))) {
-    return (
-      <Screen header={<StackHeader />}>
-        <EmptyState
-          icon="message-off-outline"
-          title={t('chat.goneTitle')}
-          message={t('chat.goneMessage')}
-          action={{ label: t('common.goBack'), onPress: navigateBack }}
-        />
-      </Screen>
-    );
+    return <DeletedThread conversationId={conversationId} />;
   }
 
   function renderContent() {
@@ -79,7 +71,11 @@ function Thread({ conversationId }: { conversationId: string }) {
         />
       );
     }
-    return isNew ? <NewChatIdeas conversationId={conversationId} /> : <QueryFallback query={query} />;
+    return isNew ? (
+      <NewChatIdeas conversationId={conversationId} />
+    ) : (
+      <QueryFallback query={query} skeleton={<ThreadSkeleton />} />
+    );
   }
 
   return (

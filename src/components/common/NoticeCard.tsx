@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
 import type { IconName } from '@/constants/icons';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/hooks/use-theme';
 
-export function StoreNotice({ icon, title, message }: { icon: IconName; title: string; message: string }) {
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** Says why a screen opened without the user asking for it. */
+export function NoticeCard({ icon, title, message }: { icon: IconName; title: string; message?: string }) {
   const styles = useStyles();
   return (
     <View role="alert" style={styles.notice}>
@@ -15,9 +17,11 @@ export function StoreNotice({ icon, title, message }: { icon: IconName; title: s
         <AppText variant="bodyStrong" color="onPrimaryContainer">
           {title}
         </AppText>
-        <AppText variant="caption" color="onPrimaryContainer">
-          {message}
-        </AppText>
+        {message !== undefined && (
+          <AppText variant="caption" color="onPrimaryContainer">
+            {message}
+          </AppText>
+        )}
       </View>
     </View>
   );

@@ -1,0 +1,216 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { createConversationsQuery } from '@/state/chat/queries';
+
+import { ErrorResponse, FakeEventStream } from './support/fake-api';
+import { createApi, renderApp } from './support/render-app';
+import { pressButton, renderThread, typePrompt } from './support/render-thread';
+import { CONVERSATION_ID, createConversation, createTurn, MODELS } from './support/sample-data';
+
+const PHOTO = { uri: 'file:///photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg', width: 800, height: 600 };
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('sending', () => {
+  it('sends one request when Send is tapped twice', async () => {
+    const { api } = await renderThread(
+      undefined,
+      createApi().on('POST /chat', () => new FakeEventStream()),
+    );
+    typePrompt('again');
+    const sendButton = screen.getByRole('button', { name: 'Send' });
+
+    await act(async () => {
+      fireEvent.press(sendButton);
+      fireEvent.press(sendButton);
+    });
+
+    expect(api.listRequests('POST /chat')).toHaveLength(1);
+  });
+
+  it('repeats the messageId after a lost response', async () => {
+    const { api } = await renderThread(
+      undefined,
+      createApi().on('POST /chat', () => new FakeEventStream().close()),
+    );
+    typePrompt('again');
+    await pressButton('Send');
+    await screen.findByText(/Can’t reach Medley/);
+
+    await pressButton('Send');
+
+    const [firstRequest, secondRequest] = api.listRequests('POST /chat');
+    expect(secondRequest?.body).toEqual(firstRequest?.body);
+  });
+
+  it('keeps the draft and opens the Store on insufficient_credits', async () => {
+    const api = createApi().on('POST /chat', () => new ErrorResponse(402, 'insufficient_credits'));
+    const { getPathname } = await renderThread(undefined, api);
+    typePrompt('expensive');
+
+    await pressButton('Send');
+
+    await waitFor(() => expect(getPathname()).toBe('/store'));
+    expect(screen.getByLabelText('Ask anything', { includeHiddenElements: true })).toHaveDisplayValue('expensive');
+  });
+
+  it('counts code points and disables Send above 4,000', async () => {
+    await renderThread();
+
+    typePrompt('🍵'.repeat(4001));
+
+    expect(screen.getByText('4,001 / 4,000')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('shows the estimate once it exceeds the minimum', async () => {
+    await renderThread(createTurn({ text: 'Hi' }, { text: 'Hello!', inputTokens: 2000, outputTokens: 400 }));
+
+    typePrompt('more');
+
+    expect(screen.getByText('About 3 credits')).toBeOnTheScreen();
+  });
+
+  it('names the newest reply as the parent', async () => {
+    const [reply, prompt] = createTurn({ text: 'Hi' }, { text: 'Hello!' });
+    const { api } = await renderThread(
+      [reply, prompt],
+      createApi().on('POST /chat', () => new FakeEventStream()),
+    );
+    typePrompt('more');
+
+    await pressButton('Send');
+
+    expect(api.listRequests('POST /chat')[0]?.body.parentId).toBe(reply.id);
+  });
+
+  it('reports a missing attachment without leaving the chat', async () => {
+    const api = createApi().on('POST /chat', () => new ErrorResponse(404, 'not_found'));
+    const { getPathname } = await renderThread(undefined, api);
+    typePrompt('more');
+
+    await pressButton('Send');
+
+    await screen.findByText('That’s no longer available.');
+    expect(getPathname()).toBe(`/chat/${CONVERSATION_ID}`);
+  });
+});
+
+describe('sending to a chat that another device deleted', () => {
+  async function sendToDeletedChat() {
+    const app = await renderThread(
+      undefined,
+      createApi().on('GET /conversations', () => ({ items: [createConversation()] })),
+    );
+    await act(() => app.runtime.queryClient.fetchInfiniteQuery(createConversationsQuery()));
+    const respondNotFound = () => new ErrorResponse(404, 'not_found');
+    app.api.on('POST /chat', respondNotFound).on('GET /conversations/*/messages', respondNotFound);
+    typePrompt('Still there?');
+    await pressButton('Send');
+    await screen.findByText(/^That chat was deleted on another device/);
+    return app;
+  }
+
+  it('moves the text to a new chat', async () => {
+    await sendToDeletedChat();
+
+    await screen.findByText('What can I help with?');
+    expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue('Still there?');
+  });
+
+  it('removes the chat from the cached list', async () => {
+    const { runtime } = await sendToDeletedChat();
+
+    expect(runtime.queryClient.getQueryData(createConversationsQuery().queryKey)?.pages[0]?.items).toEqual([]);
+  });
+});
+
+it('restores the earlier draft when Android’s back button cancels an edit', async () => {
+  await renderThread();
+  typePrompt('Draft');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  fireEvent(screen.getByText('Hi'), 'longPress');
+  await pressButton('Edit and resend');
+  const [, handleBackPress] = addListener.mock.lastCall!;
+
+  act(() => void handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue('Draft');
+});
+
+describe('models', () => {
+  it('does not compare a model with itself', async () => {
+    const { api } = await renderThread(
+      undefined,
+      createApi().on('POST /chat', () => new FakeEventStream()),
+    );
+    await pressButton('Compare two models');
+    fireEvent.press(screen.getByRole('radio', { name: /Iris/ }));
+    await pressButton('Model: Swift');
+    fireEvent.press(screen.getByRole('radio', { name: /Iris/ }));
+    typePrompt('once');
+
+    await pressButton('Send');
+
+    expect(api.listRequests('POST /chat')[0]?.body).not.toHaveProperty('compareModelId');
+  });
+
+  it('offers a free model in a thread whose model the plan lacks', async () => {
+    await renderThread(createTurn({ text: 'Hi' }, { text: 'Hello!', modelId: 'sage' }));
+
+    await pressButton('Switch to Swift');
+
+    expect(screen.getByRole('button', { name: 'Model: Swift' })).toBeOnTheScreen();
+  });
+
+  it('loads the catalog after Retry', async () => {
+    const api = createApi()
+      .on('GET /models', () => new ErrorResponse(500, 'internal_error'))
+      .on('GET /conversations/*/messages', () => ({ items: createTurn({}, {}), conversation: createConversation() }));
+    await renderApp({ api, initialUrl: `/chat/${CONVERSATION_ID}` });
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await screen.findByText('The models didn’t load.');
+    api.on('GET /models', () => ({ items: MODELS }));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Model: Swift' })).toBeOnTheScreen();
+  });
+});
+
+describe('photos', () => {
+  it('opens the photo picker after the vision guard is dismissed', async () => {
+    const { services } = await renderThread();
+    jest.mocked(services.photoPicker.pickPhotos).mockResolvedValue({ status: 'cancelled' });
+    await pressButton('Attach');
+    await act(async () => fireEvent.press(screen.getByText('Choose from your photos')));
+
+    await pressButton('Switch to Iris');
+
+    expect(services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
+  });
+
+  it('explains a denied camera', async () => {
+    const { services } = await renderThread(createTurn({ text: 'Hi' }, { text: 'Hello!', modelId: 'iris' }));
+    jest.mocked(services.photoPicker.pickPhotos).mockResolvedValue({ status: 'denied' });
+    await pressButton('Attach');
+
+    await pressButton('Take a photo');
+
+    expect(await screen.findByText('Medley can’t use the camera')).toBeOnTheScreen();
+  });
+
+  it('disables Send while a photo is uploading', async () => {
+    const api = createApi().on('POST /uploads', () => new Promise(() => undefined));
+    const { services } = await renderThread(createTurn({ text: 'Hi' }, { text: 'Hello!', modelId: 'iris' }), api);
+    jest.mocked(services.photoPicker.pickPhotos).mockResolvedValue({ status: 'picked', photos: [PHOTO] });
+    typePrompt('What is this?');
+    await pressButton('Attach');
+
+    await pressButton('Choose from your photos');
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+});

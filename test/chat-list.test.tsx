@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { ErrorResponse } from './support/fake-api';
+import { createApi, renderApp } from './support/render-app';
+import { pressButton } from './support/render-thread';
+import { createConversation } from './support/sample-data';
+
+it('puts pinned conversations under their own label', async () => {
+  await renderApp({
+    api: createApi().on('GET /conversations', () => ({ items: [createConversation({ isPinned: true })] })),
+  });
+
+  expect(await screen.findByText('Pinned')).toBeOnTheScreen();
+});
+
+it('loads after Retry', async () => {
+  const api = createApi().on('GET /conversations', () => new ErrorResponse(500, 'internal_error'));
+  await renderApp({ api });
+  await screen.findByText('That didn’t load');
+  api.on('GET /conversations', () => ({ items: [createConversation()] }));
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Night trains')).toBeOnTheScreen();
+});
+
+it('shows the offline banner while the server is unreachable', async () => {
+  const api = createApi();
+  api.isReachable = false;
+
+  await renderApp({ api });
+
+  expect(await screen.findByText('You’re offline. What’s saved is still here.')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { ErrorResponse } from './support/fake-api';
 import { createApi, renderApp } from './support/render-app';
@@ -31,4 +32,17 @@ it('shows the offline banner while the server is unreachable', async () => {
   await renderApp({ api });
 
   expect(await screen.findByText('You’re offline. What’s saved is still here.')).toBeOnTheScreen();
+});
+
+it('ends a pull to refresh when the server is unreachable', async () => {
+  const { api } = await renderApp({
+    api: createApi().on('GET /conversations', () => ({ items: [createConversation()] })),
+  });
+  await screen.findByText('Night trains');
+  api.isReachable = false;
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await screen.findByText(/^You’re offline/);
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as replyOutput from '@/hooks/chat/use-reply-output';
 import { createThreadQuery } from '@/state/chat/queries';
@@ -162,4 +162,13 @@ describe('versions', () => {
       secondPage,
     ]);
   });
+});
+
+it('opens the menu of a photo by its accessibility action', async () => {
+  const attachments = [{ id: randomUUID(), kind: 'image' as const, url: 'https://medley.test/photo.jpg' }];
+  await renderThread(createTurn({ attachments }, { text: 'A hill.' }));
+
+  fireEvent(screen.getByRole('button', { name: 'View photo' }), 'accessibilityAction');
+
+  expect(await screen.findByText('Edit and resend')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { ErrorResponse } from './support/fake-api';
 import { createApi, renderApp } from './support/render-app';
@@ -34,6 +35,15 @@ it('shows an error beside an invalid address', async () => {
   await submitEmail('not an address');
 
   expect(await screen.findByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+});
+
+it('announces the error of a field to VoiceOver', async () => {
+  await renderApp({ api: createSignInApi(), isSignedIn: false });
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await submitEmail('not an address');
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Enter an address like name@example.com.'));
 });
 
 it('submits the code inside pasted text', async () => {

@@ -1,8 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radius, sizes, spacing } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyles, useAppTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -24,6 +25,9 @@ export function PlainInput({ label, style, ...props }: PlainInputProps) {
       placeholder={label}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // iOS colours the cursor with it and lightens the highlight; Android draws the highlight as given.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : `${colors.primary}55`}
       keyboardAppearance={dark ? 'dark' : 'light'}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       {...props}
@@ -67,6 +71,7 @@ export function TextField({ icon, error, trailing, isFilled, onFocus, onBlur, st
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <AppText role="alert" aria-live="polite" variant="caption" color="error">

@@ -7,6 +7,7 @@ import { Snackbar } from 'react-native-paper';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { radius, sizes, spacing } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { FeedbackContext, type ConfirmOptions, type Feedback, type SnackbarOptions } from '@/hooks/use-feedback';
 
 const SNACKBAR_MS = 4000;
@@ -29,6 +30,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     showSnackbar: (options) => setSnackbar((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
     askConfirmation: (options) => new Promise((resolve) => setConfirmation({ ...options, resolve })),
   });
+  useAnnouncement(snackbar?.message);
 
   function resolveConfirmation(isConfirmed: boolean) {
     confirmation?.resolve(isConfirmed);

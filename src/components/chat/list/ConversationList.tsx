@@ -7,6 +7,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { AdCard } from '@/components/store/AdCard';
 import { spacing } from '@/constants/tokens';
 import { useNow } from '@/hooks/use-now';
+import { useIsOnline } from '@/hooks/use-online';
 import type { Conversation } from '@/services/api/generated';
 import { getConversationGroup, type ConversationGroup } from '@/utils/conversation-groups';
 
@@ -32,6 +33,7 @@ interface ConversationListProps {
 export function ConversationList({ conversations, searchText, onRefresh, onEndReached }: ConversationListProps) {
   const { t } = useTranslation();
   const now = useNow();
+  const isOnline = useIsOnline();
   const [menuConversation, setMenuConversation] = useState<Conversation>();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -68,7 +70,8 @@ export function ConversationList({ conversations, searchText, onRefresh, onEndRe
         getItemType={(item) => item.type}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
-        refreshing={isRefreshing}
+        // Offline, the refetch is paused until the connection returns.
+        refreshing={isRefreshing && isOnline}
         onRefresh={refreshList}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

@@ -43,6 +43,8 @@ export function MessageAttachments({
             aria-label={t('chat.message.viewPhoto')}
             onPress={() => setViewedUrl(attachment.url)}
             onLongPress={onLongPress}
+            accessibilityActions={[{ name: 'longpress', label: t('chat.message.options') }]}
+            onAccessibilityAction={onLongPress}
           >
             <StoredImage url={attachment.url} accessibilityLabel="" style={[styles.photo, getPhotoSize(attachment)]} />
           </Touchable>

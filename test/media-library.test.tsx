@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, RefreshControl } from 'react-native';
 
 import type { LibraryItem } from '@/services/api/generated';
 
@@ -53,6 +53,17 @@ it('downloads with a new signature when the cached one has expired', async () =>
   await pressButton(/Ready/);
 
   expect(await screen.findByLabelText('Mountains at dusk')).toBeOnTheScreen();
+});
+
+it('ends a pull to refresh while offline', async () => {
+  const api = createMediaApi().on('GET /library', () => ({ items: [createLibraryItem({})] }));
+  await renderApp({ api, initialUrl: '/library' });
+  await screen.findByText('Hills');
+  act(() => onlineManager.setOnline(false));
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
 });
 
 it('shares the file under the name of its prompt, also offline', async () => {

@@ -1,7 +1,7 @@
 import { findChromium } from '../../dev/scripts/chromium';
 import { drawPhoto } from '../support/chat';
-import { chooseFiles, disconnectApi, expect, pressButton, test } from '../support/fixtures';
-import { failNextRequest, stallRequests } from '../support/requests';
+import { chooseFiles, disconnectApi, expect, pressButton, stallRequests, test } from '../support/fixtures';
+import { failNextRequest } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 import { drawTextPhoto, getToolInput, importLease, openTool, runTool, setWordLimit } from '../support/tools';
 

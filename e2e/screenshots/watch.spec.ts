@@ -1,8 +1,8 @@
 import type { Pairing } from '@/services/api/generated';
 
 import { API_URL } from '../support/environment';
-import { disconnectApi, expect, pressButton, reconnectApi } from '../support/fixtures';
-import { failNextRequest, stallRequests } from '../support/requests';
+import { disconnectApi, expect, pressButton, reconnectApi, stallRequests } from '../support/fixtures';
+import { failNextRequest } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 import { askByVoice, expectHeading, pairWatch, startSpeaking, test } from '../support/watch';
 import { captureWatch } from '../support/watch-screenshots';

@@ -24,7 +24,9 @@ export function SizeField({ control }: FieldProps) {
     label: t(`create.sizes.${size}`),
     icon: `crop-${size}` as const,
   }));
-  return <ChipGroup label={t('create.size')} options={options} value={field.value} onChange={field.onChange} />;
+  return (
+    <ChipGroup isWrapping label={t('create.size')} options={options} value={field.value} onChange={field.onChange} />
+  );
 }
 
 export function VideoDurationField({ control }: FieldProps) {
@@ -35,7 +37,9 @@ export function VideoDurationField({ control }: FieldProps) {
     label: t('create.seconds', { count: seconds }),
     icon: 'timer-outline' as const,
   }));
-  return <ChipGroup label={t('create.length')} options={options} value={field.value} onChange={field.onChange} />;
+  return (
+    <ChipGroup isWrapping label={t('create.length')} options={options} value={field.value} onChange={field.onChange} />
+  );
 }
 
 export function AudioDurationField({ control, kind }: FieldProps & { kind: 'music' | 'sfx' }) {

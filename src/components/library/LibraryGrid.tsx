@@ -7,6 +7,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { AdCard } from '@/components/store/AdCard';
 import { radius, sizes, spacing } from '@/constants/tokens';
 import { useNow } from '@/hooks/use-now';
+import { useIsOnline } from '@/hooks/use-online';
 import type { LibraryItem } from '@/services/api/generated';
 
 import { LibraryTile, TILE_PADDING } from './LibraryTile';
@@ -29,6 +30,7 @@ function useGridLayout() {
 
 export function LibraryGrid({ items, footer, onRefresh, onEndReached }: LibraryGridProps) {
   const now = useNow();
+  const isOnline = useIsOnline();
   const { columnCount } = useGridLayout();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -48,7 +50,8 @@ export function LibraryGrid({ items, footer, onRefresh, onEndReached }: LibraryG
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      refreshing={isRefreshing}
+      // Offline, the request waits for the connection.
+      refreshing={isRefreshing && isOnline}
       onRefresh={refreshGrid}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

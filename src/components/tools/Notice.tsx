@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import type { IconName } from '@/constants/icons';
 import { radius, sizes, spacing } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyles } from '@/hooks/use-theme';
 
 interface NoticeProps {
@@ -17,6 +18,7 @@ interface NoticeProps {
 
 export function Notice({ icon, message, isError, children }: NoticeProps) {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, isError && styles.error]}>
       <View role="alert" aria-live="polite" style={styles.row}>

@@ -47,13 +47,22 @@ function PairingCode({ pairing, issuedAt }: { pairing: Pairing; issuedAt: number
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Icon name="cellphone" size={24} color={colors.primary} />
-      <WatchText role="heading" variant="title">
+      <WatchText role="heading" variant="title" allowFontScaling={false}>
         {t('watch.pairing.title')}
       </WatchText>
-      <WatchText testID="pairing-code" variant="code" color="primary" numberOfLines={1} adjustsFontSizeToFit>
+      <WatchText
+        testID="pairing-code"
+        variant="code"
+        color="primary"
+        numberOfLines={1}
+        allowFontScaling={false}
+        adjustsFontSizeToFit
+      >
         {formatPairingCode(pairing.userCode)}
       </WatchText>
-      <WatchText variant="caption">{t('watch.pairing.instruction')}</WatchText>
+      <WatchText variant="caption" maxFontSizeMultiplier={1.1}>
+        {t('watch.pairing.instruction')}
+      </WatchText>
       <WatchText variant="detail" color="onSurfaceVariant">
         {t('watch.pairing.expiresIn', { minutes: Math.max(Math.ceil(remainingSeconds / 60), 1) })}
       </WatchText>

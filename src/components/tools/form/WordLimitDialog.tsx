@@ -52,6 +52,7 @@ export function WordLimitDialog({ wordLimit, onSave, onClose }: WordLimitDialogP
         inputMode="numeric"
       />
       <ChipGroup
+        isWrapping
         label={t('tools.options.commonLimits')}
         options={PRESETS}
         value={field.value}

@@ -4,7 +4,6 @@ import { Modal, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Dialog } from '@/components/common/Dialog';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
@@ -13,6 +12,7 @@ import { usePageCapture } from '@/hooks/tools/use-page-capture';
 import { useServices } from '@/hooks/use-services';
 import type { Photo } from '@/services/photo-picker';
 
+import { Notice } from '../Notice';
 import { PageStrip } from './PageStrip';
 import { ScanViewfinder } from './ScanViewfinder';
 
@@ -71,7 +71,6 @@ export function ScanCamera({ pageCredits, onPhotos, onClose }: ScanCameraProps) 
       navigationBarTranslucent
       animationType="slide"
       aria-label={t('tools.scan.title')}
-      aria-hidden={isConfirmingDiscard}
       onRequestClose={requestClose}
     >
       {isBlocked ? (
@@ -87,38 +86,37 @@ export function ScanCamera({ pageCredits, onPhotos, onClose }: ScanCameraProps) 
         <Screen
           header={header}
           footer={
-            <Button
-              label={t('tools.scan.read', { count: Math.max(photos.length, 1), price })}
-              isDisabled={photos.length === 0}
-              onPress={submitPages}
-            />
+            isConfirmingDiscard && photos.length > 0 ? (
+              <DiscardNotice
+                pageCount={photos.length}
+                onDiscard={onClose}
+                onKeep={() => setIsConfirmingDiscard(false)}
+              />
+            ) : (
+              <Button
+                label={t('tools.scan.read', { count: Math.max(photos.length, 1), price })}
+                isDisabled={photos.length === 0}
+                onPress={submitPages}
+              />
+            )
           }
         >
           <ScanViewfinder capture={capture} isTorchOn={isTorchOn} />
           <PageStrip photos={photos} hasCaptureFailed={capture.hasCaptureFailed} onRemove={capture.removePage} />
         </Screen>
       )}
-      {/* On iOS, the app's shared confirmation dialog cannot open above another Modal. */}
-      {isConfirmingDiscard && (
-        <DiscardDialog pageCount={photos.length} onDiscard={onClose} onKeep={() => setIsConfirmingDiscard(false)} />
-      )}
     </Modal>
   );
 }
 
-function DiscardDialog({ pageCount, onDiscard, onKeep }: { pageCount: number; onDiscard(): void; onKeep(): void }) {
+/** Not a dialog, because iOS cannot present the app's shared one above the camera's Modal. */
+function DiscardNotice({ pageCount, onDiscard, onKeep }: { pageCount: number; onDiscard(): void; onKeep(): void }) {
   const { t } = useTranslation();
   return (
-    <Dialog
-      isDestructive
-      icon="trash-can-outline"
-      title={t('tools.scan.discardTitle', { count: pageCount })}
-      message={t('tools.scan.discardMessage')}
-      onClose={onKeep}
-    >
-      <Button variant="destructive" label={t('tools.scan.discard')} onPress={onDiscard} />
-      <Button variant="outlined" label={t('tools.scan.keepScanning')} onPress={onKeep} />
-    </Dialog>
+    <Notice isError icon="trash-can-outline" message={t('tools.scan.discardQuestion', { count: pageCount })}>
+      <Button isCompact variant="destructive" label={t('tools.scan.discard')} onPress={onDiscard} />
+      <Button isCompact variant="outlined" label={t('tools.scan.keepScanning')} onPress={onKeep} />
+    </Notice>
   );
 }
 

@@ -1,7 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { playback } from './playback';
-import { simulateAndroid } from '../../test/support/platform';
+import { playback } from '@/services/playback';
+
+import { simulateAndroid } from './support/platform';
 
 const mockPlayer = {
   addListener: jest.fn((_name: string, _listener: (status: object) => void) => ({ remove: jest.fn() })),

@@ -1,7 +1,8 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
-import { createDeviceRecognizer } from './device-recognizer';
-import { simulateAndroid } from '../../../test/support/platform';
+import { createDeviceRecognizer } from '@/services/speech/device-recognizer';
+
+import { simulateAndroid } from './support/platform';
 
 const mockListeners = new Map<string, (event: unknown) => void>();
 

@@ -1,8 +1,9 @@
 import { PermissionsAndroid } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
-import { deviceBackgroundListening } from './background-listening';
-import { simulateAndroid } from '../../../test/support/platform';
+import { deviceBackgroundListening } from '@/services/speech/background-listening';
+
+import { simulateAndroid } from './support/platform';
 
 jest.mock('react-native-background-actions', () => ({ start: jest.fn(), stop: jest.fn(), isRunning: jest.fn() }));
 

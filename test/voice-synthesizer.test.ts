@@ -1,12 +1,12 @@
 import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 
+import { enableSpeechInSilentMode } from '@/services/speech/audio-session';
+import { createSpeechQueue } from '@/services/speech/speech-queue';
+import { createDeviceSynthesizer, type SpeechOptions } from '@/services/speech/synthesizer';
 import { splitSentences } from '@/utils/speech/sentences';
 
-import { enableSpeechInSilentMode } from './audio-session';
-import { createSpeechQueue } from './speech-queue';
-import { createDeviceSynthesizer, type SpeechOptions } from './synthesizer';
-import { simulateAndroid } from '../../../test/support/platform';
+import { simulateAndroid } from './support/platform';
 
 jest.mock('expo-speech', () => ({
   VoiceQuality: { Enhanced: 'Enhanced' },

@@ -7,7 +7,7 @@ import { BackHandler, RefreshControl } from 'react-native';
 import type { LibraryItem } from '@/services/api/generated';
 
 import { pressButton, selectRadio } from './support/interactions';
-import { createJob, createMediaApi, FILE_URL, JOB_ID } from './support/media-api';
+import { createJob, createMediaApi, FILE_URL, JOB_ID, UPLOAD } from './support/media-api';
 import { simulateAndroid } from './support/platform';
 import { renderApp } from './support/render-app';
 import { SETTINGS } from './support/sample-data';
@@ -110,6 +110,14 @@ it('attaches the image on Edit this image', async () => {
   await pressButton('Edit this image');
 
   expect(await screen.findByText('Photo to edit')).toBeOnTheScreen();
+});
+
+it('keeps the photo to edit on the device', async () => {
+  const { services } = await renderDetail();
+
+  await pressButton('Edit this image');
+
+  await waitFor(() => expect(services.mediaFiles.cacheFile).toHaveBeenCalledWith(UPLOAD.url));
 });
 
 it('pauses the wake phrase while audio plays', async () => {

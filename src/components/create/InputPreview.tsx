@@ -18,16 +18,16 @@ export function SourcePhoto({ photo, onRemove }: { photo: DraftInput; onRemove: 
   const { t } = useTranslation();
   const styles = useStyles();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
+  // A draft outlives its signed URL.
+  const { data: uri = photo.url } = useCachedFile(photo.url);
   return (
     <View style={[styles.panel, styles.row]}>
       <Touchable aria-label={t('create.photo.view')} onPress={() => setIsViewerOpen(true)}>
-        <StoredImage url={photo.url} accessibilityLabel="" style={styles.photo} />
+        <StoredImage url={uri} accessibilityLabel="" style={styles.photo} />
       </Touchable>
       <InputLabel title={t('create.photo.title')} description={t('create.photo.description')} />
       <IconButton icon="close" label={t('create.photo.remove')} onPress={onRemove} />
-      {isViewerOpen && (
-        <PhotoViewer url={photo.url} label={t('create.photo.title')} onClose={() => setIsViewerOpen(false)} />
-      )}
+      {isViewerOpen && <PhotoViewer url={uri} label={t('create.photo.title')} onClose={() => setIsViewerOpen(false)} />}
     </View>
   );
 }

@@ -24,9 +24,7 @@ export function SizeField({ control }: FieldProps) {
     label: t(`create.sizes.${size}`),
     icon: `crop-${size}` as const,
   }));
-  return (
-    <ChipGroup isWrapping label={t('create.size')} options={options} value={field.value} onChange={field.onChange} />
-  );
+  return <ChipGroup label={t('create.size')} options={options} value={field.value} onChange={field.onChange} />;
 }
 
 export function VideoDurationField({ control }: FieldProps) {

@@ -21,6 +21,7 @@ import (
 	"medley/server/dev/fakeprovider"
 	"medley/server/dev/standin"
 	"medley/server/internal/completion"
+	"medley/server/internal/document/extract"
 	"medley/server/internal/postgres"
 )
 
@@ -41,6 +42,7 @@ type devConfig struct {
 }
 
 func main() {
+	extract.ServeIfPDFProcess()
 	slog.SetLogLoggerLevel(slog.LevelWarn)
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	context.AfterFunc(ctx, func() { time.AfterFunc(stopTimeout, func() { os.Exit(0) }) })

@@ -16,6 +16,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"medley/server/dev/devserver"
+	"medley/server/internal/document/extract"
 	"medley/server/internal/postgres"
 )
 
@@ -23,6 +24,7 @@ import (
 var testDatabaseURL url.URL
 
 func TestMain(m *testing.M) {
+	extract.ServeIfPDFProcess()
 	slog.SetLogLoggerLevel(slog.LevelError)
 	ctx := context.Background()
 	serverURL := cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///medley")

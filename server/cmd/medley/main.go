@@ -17,6 +17,7 @@ import (
 
 	"medley/server/internal/app"
 	"medley/server/internal/config"
+	"medley/server/internal/document/extract"
 	"medley/server/internal/httpapi"
 	"medley/server/internal/metrics"
 	"medley/server/internal/postgres"
@@ -29,6 +30,7 @@ const (
 )
 
 func main() {
+	extract.ServeIfPDFProcess()
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
 	if err := runCommand(os.Args[1:]); err != nil {
 		slog.Error("medley stopped", "error", err)

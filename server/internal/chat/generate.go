@@ -16,11 +16,6 @@ import (
 	"medley/server/internal/postgres"
 )
 
-const (
-	storeTimeout    = 20 * time.Second
-	storeRetryDelay = 250 * time.Millisecond
-)
-
 var errStopped = errors.New("reply stopped by its user")
 
 func (s *Service) startGenerator(call modelCall) {
@@ -36,7 +31,10 @@ func (s *Service) startGenerator(call modelCall) {
 		message := buildFinalMessage(call, result, err)
 		message.ReasoningMs = int(reply.reasoningDuration.Milliseconds())
 		message.DurationMs = int(time.Since(reply.startedAt).Milliseconds())
-		reply.outcome, reply.outcomeErr = s.storeReplyWithRetry(call, message)
+		reply.outcomeErr = postgres.StoreWithRetry(reply.id, func(ctx context.Context) (err error) {
+			reply.outcome, err = s.storeReply(ctx, call, message)
+			return err
+		})
 
 		s.mutex.Lock()
 		delete(s.activeReplies, reply.id)
@@ -85,25 +83,6 @@ func buildFinalMessage(call modelCall, result completion.Result, callErr error) 
 	message.InputTokens, message.OutputTokens = result.Usage.InputTokens, result.Usage.OutputTokens
 	message.CreditsCharged = completion.CalculateCost(call.model, result.CountTokens())
 	return message
-}
-
-// storeReplyWithRetry outlasts a database restart, so that a finished reply is not lost to it.
-func (s *Service) storeReplyWithRetry(call modelCall, message api.Message) (api.ReplyDoneEvent, error) {
-	ctx, cancel := context.WithTimeout(context.Background(), storeTimeout)
-	defer cancel()
-	for {
-		outcome, err := s.storeReply(ctx, call, message)
-		_, isFinal := errors.AsType[*apperror.Error](err)
-		if err == nil || isFinal {
-			return outcome, err
-		}
-		slog.Warn("reply not stored", "replyId", call.replyID, "error", err)
-		select {
-		case <-time.After(storeRetryDelay):
-		case <-ctx.Done():
-			return outcome, err
-		}
-	}
 }
 
 // storeReply writes the final message and its charge. It changes nothing if the reply has already ended.

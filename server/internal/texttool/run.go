@@ -23,8 +23,6 @@ const (
 	heartbeatInterval = 400 * time.Millisecond
 	// heartbeatTimeout is how long a run may lack a heartbeat before it counts as abandoned.
 	heartbeatTimeout = 30 * time.Second
-	storeTimeout     = 20 * time.Second
-	storeRetryDelay  = 250 * time.Millisecond
 )
 
 var (
@@ -43,17 +41,8 @@ func (s *Service) executeRun(userID uuid.UUID, run *execution) {
 	result, err := run.computeOutput(ctx)
 	ending, charge := buildEnding(run, result, err)
 
-	// Retrying outlasts a database restart, so that a finished run is not lost to it.
-	storeCtx, cancelStore := context.WithTimeout(context.Background(), storeTimeout)
-	defer cancelStore()
-	for storeCtx.Err() == nil {
-		err := s.endRun(storeCtx, userID, ending, charge)
-		if _, isFinal := errors.AsType[*apperror.Error](err); err == nil || isFinal {
-			return
-		}
-		slog.Warn("tool run not stored", "runId", run.ID, "error", err)
-		time.Sleep(storeRetryDelay)
-	}
+	// After a failure, FailAbandonedRuns ends the run.
+	_ = postgres.StoreWithRetry(run.ID, func(ctx context.Context) error { return s.endRun(ctx, userID, ending, charge) })
 }
 
 // sendHeartbeats saves the progress until ctx ends. It cancels a run that was asked to stop, or

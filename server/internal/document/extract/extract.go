@@ -79,7 +79,8 @@ func readByType(ctx context.Context, file []byte) (Content, error) {
 	fileType := mimetype.Detect(file)
 	switch {
 	case fileType.Is("application/pdf"):
-		return readPDF(ctx, file)
+		response, err := callPDFProcess(ctx, pdfRequest{File: file})
+		return response.Content, err
 	case hasAncestor(fileType, "application/zip"):
 		return readOfficeFile(ctx, file)
 	case hasAncestor(fileType, "application/x-ole-storage"):

@@ -2,14 +2,15 @@ package extract
 
 import (
 	"bytes"
-	"context"
 	"image/jpeg"
 	"runtime"
 	"strings"
+	"sync/atomic"
 	"unicode"
 	"unicode/utf8"
 
 	"github.com/klippa-app/go-pdfium/enums"
+	"github.com/klippa-app/go-pdfium/references"
 	"github.com/klippa-app/go-pdfium/requests"
 	"golang.org/x/sync/errgroup"
 
@@ -37,32 +38,36 @@ type pdfPage struct {
 	isScanned bool
 }
 
+// pageQueue hands each page of a PDF to one of the instances that read it.
+type pageQueue struct {
+	pages      []pdfPage
+	takenCount atomic.Int64
+	budget     characterBudget
+}
+
 // readPDF divides the pages between several instances, because one instance uses one core.
-func readPDF(ctx context.Context, file []byte) (Content, error) {
-	pageCount, err := countPages(ctx, file)
-	if err != nil {
-		return Content{}, err
-	}
-	pages := make([]pdfPage, pageCount)
-	var budget characterBudget
-	instanceCount := min(pageCount/minPagesPerInstance+1, runtime.GOMAXPROCS(0))
-	group, groupCtx := errgroup.WithContext(ctx)
-	for firstIndex := range instanceCount {
-		group.Go(func() error {
-			return withPDF(groupCtx, file, func(pdf pdfFile) (err error) {
-				for index := firstIndex; index < pageCount && err == nil; index += instanceCount {
-					pages[index], err = pdf.readPage(pdf.getPage(index), &budget)
-				}
+func readPDF(file []byte) (Content, error) {
+	var queue pageQueue
+	var group errgroup.Group
+	group.Go(func() error {
+		return withPDF(file, func(pdf pdfFile) error {
+			pageCount, err := pdf.countPages()
+			if err != nil {
 				return err
-			})
+			}
+			queue.pages = make([]pdfPage, pageCount)
+			for range min(pageCount/minPagesPerInstance, runtime.GOMAXPROCS(0)-1) {
+				group.Go(func() error { return withPDF(file, queue.readPages) })
+			}
+			return queue.readPages(pdf)
 		})
-	}
+	})
 	if err := group.Wait(); err != nil {
 		return Content{}, err
 	}
 
 	content := Content{Format: api.DocumentFormatPdf}
-	for index, page := range pages {
+	for index, page := range queue.pages {
 		content.Pages = append(content.Pages, page.text)
 		if page.isScanned {
 			content.ScannedPages = append(content.ScannedPages, index+1)
@@ -71,18 +76,40 @@ func readPDF(ctx context.Context, file []byte) (Content, error) {
 	return content, nil
 }
 
-func countPages(ctx context.Context, file []byte) (pageCount int, err error) {
-	err = withPDF(ctx, file, func(pdf pdfFile) error {
-		count, err := pdf.instance.FPDF_GetPageCount(&requests.FPDF_GetPageCount{Document: pdf.document})
+// readPages reads pages from pdf until none is left.
+func (q *pageQueue) readPages(pdf pdfFile) error {
+	var previousPage references.FPDF_PAGE
+	for {
+		index := int(q.takenCount.Add(1)) - 1
+		if index >= len(q.pages) {
+			return nil
+		}
+		loaded, err := pdf.instance.FPDF_LoadPage(&requests.FPDF_LoadPage{Document: pdf.document, Index: index})
 		if err != nil {
 			return err
 		}
-		if pageCount = count.PageCount; pageCount > maxPageCount {
-			return apperror.New(api.ErrorCodePayloadTooLarge, "PDF must have at most %d pages, got %d", maxPageCount, pageCount)
+		// PDFium frees a font with the last open page that uses it, so closing earlier would parse it again.
+		if previousPage != "" {
+			if _, err := pdf.instance.FPDF_ClosePage(&requests.FPDF_ClosePage{Page: previousPage}); err != nil {
+				return err
+			}
 		}
-		return nil
-	})
-	return pageCount, err
+		previousPage = loaded.Page
+		if q.pages[index], err = pdf.readPage(requests.Page{ByReference: &loaded.Page}, &q.budget); err != nil {
+			return err
+		}
+	}
+}
+
+func (f pdfFile) countPages() (int, error) {
+	count, err := f.instance.FPDF_GetPageCount(&requests.FPDF_GetPageCount{Document: f.document})
+	if err != nil {
+		return 0, err
+	}
+	if count.PageCount > maxPageCount {
+		return 0, apperror.New(api.ErrorCodePayloadTooLarge, "PDF must have at most %d pages, got %d", maxPageCount, count.PageCount)
+	}
+	return count.PageCount, nil
 }
 
 func (f pdfFile) readPage(page requests.Page, budget *characterBudget) (pdfPage, error) {
@@ -179,12 +206,9 @@ func (f pdfFile) measureImageArea(page requests.Page, objectIndex int) (float64,
 	return float64((bounds.Right - bounds.Left) * (bounds.Top - bounds.Bottom)), nil
 }
 
-// RenderPages returns a JPEG of each of pageNumbers, which count from 1.
-func RenderPages(ctx context.Context, file []byte, pageNumbers []int) ([][]byte, error) {
-	ctx, cancel := context.WithTimeout(ctx, extractionTimeout)
-	defer cancel()
+func renderPages(file []byte, pageNumbers []int) ([][]byte, error) {
 	var images [][]byte
-	err := withPDF(ctx, file, func(pdf pdfFile) error {
+	err := withPDF(file, func(pdf pdfFile) error {
 		for _, pageNumber := range pageNumbers {
 			rendered, err := pdf.instance.RenderPageInPixels(&requests.RenderPageInPixels{
 				Page: pdf.getPage(pageNumber - 1), Width: renderEdge, Height: renderEdge, ImageFormat: requests.RenderImageFormatGrayscale,

@@ -36,8 +36,7 @@ var getPDFiumPool = sync.OnceValues(func() (pdfium.Pool, error) {
 		Stderr:   io.Discard,
 		RuntimeConfig: wazero.NewRuntimeConfig().
 			WithCoreFeatures(wazeroapi.CoreFeaturesV2 | experimental.CoreFeaturesExceptionHandling).
-			WithMemoryLimitPages(maxInstanceBytes / wasmPageBytes).
-			WithCloseOnContextDone(true),
+			WithMemoryLimitPages(maxInstanceBytes / wasmPageBytes),
 	})
 })
 
@@ -47,22 +46,17 @@ type pdfFile struct {
 	document references.FPDF_DOCUMENT
 }
 
-// withPDF opens file, calls read and discards the instance. The end of ctx interrupts PDFium.
-func withPDF(ctx context.Context, file []byte, read func(pdfFile) error) error {
+// withPDF opens file, calls read and discards the instance.
+func withPDF(file []byte, read func(pdfFile) error) error {
 	pool, err := getPDFiumPool()
 	if err != nil {
 		return fmt.Errorf("compile PDFium: %w", err)
 	}
-	instance, err := pool.GetInstanceWithContext(ctx)
+	instance, err := pool.GetInstanceWithContext(context.Background())
 	if err != nil {
 		return fmt.Errorf("start PDFium: %w", err)
 	}
-	stopInterrupt := context.AfterFunc(ctx, func() { _ = instance.Kill() })
-	defer func() {
-		if stopInterrupt() {
-			_ = instance.Close()
-		}
-	}()
+	defer instance.Close()
 
 	opened, err := instance.OpenDocument(&requests.OpenDocument{File: &file})
 	if errors.Is(err, pdfiumerrors.ErrPassword) || errors.Is(err, pdfiumerrors.ErrSecurity) {

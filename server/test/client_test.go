@@ -17,7 +17,7 @@ type object = map[string]any
 
 // client calls the API as one user. Without a token it is signed out.
 type client struct {
-	t     *testing.T
+	t     testing.TB
 	url   string
 	token string
 	user  api.User
@@ -25,7 +25,7 @@ type client struct {
 
 // response is a completed HTTP exchange.
 type response struct {
-	t      *testing.T
+	t      testing.TB
 	status int
 	header http.Header
 	body   []byte
@@ -90,7 +90,7 @@ func (c *client) sendFile(path, fileName string, content []byte) response {
 }
 
 // downloadURL fetches an absolute URL without a token.
-func downloadURL(t *testing.T, url string) response {
+func downloadURL(t testing.TB, url string) response {
 	return (&client{t: t, url: url}).send("GET", "", nil)
 }
 
@@ -116,7 +116,7 @@ func (c *client) updateSettings(change func(*api.Settings)) response {
 	return c.send("PUT", "/settings", settings)
 }
 
-func readResponse(t *testing.T, httpResponse *http.Response) response {
+func readResponse(t testing.TB, httpResponse *http.Response) response {
 	defer httpResponse.Body.Close()
 	body, err := io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)

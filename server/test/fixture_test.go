@@ -23,7 +23,7 @@ const (
 // fixture is one API process with its own schema, stand-ins and clock.
 type fixture struct {
 	*devserver.Server
-	t       *testing.T
+	t       testing.TB
 	url     string
 	options devserver.Options
 
@@ -37,6 +37,10 @@ type fixture struct {
 // newFixture marks the test as parallel. Each of configure may change the server's options.
 func newFixture(t *testing.T, configure ...func(*devserver.Options)) *fixture {
 	t.Parallel()
+	return startFixture(t, configure...)
+}
+
+func startFixture(t testing.TB, configure ...func(*devserver.Options)) *fixture {
 	f := &fixture{t: t}
 	f.setScript(fakeprovider.Script{Text: "Hello there."})
 	f.options = devserver.Options{

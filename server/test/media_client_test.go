@@ -66,6 +66,7 @@ const (
 	pollVideoRoute   = "GET /gemini/v1beta"
 	deleteVideoRoute = "DELETE /gemini/v1beta"
 	openAIImageRoute = "POST /openai/images/generations"
+	sampleRoute      = "POST /elevenlabs/v1/music/upload"
 	musicRoute       = "POST /elevenlabs/v1/music"
 )
 
@@ -149,7 +150,7 @@ func (f *fixture) grantMediaPlan(user *client) {
 	f.execSQL(`UPDATE users SET plan = 'plus', subscription_expires_at = now() + interval '1 day' WHERE id = $1`, user.user.ID)
 }
 
-func encodeGrayPNG(t *testing.T) []byte {
+func encodeGrayPNG(t testing.TB) []byte {
 	var encoded bytes.Buffer
 	require.NoError(t, imaging.Encode(&encoded, imaging.New(64, 64, color.Gray{Y: 128}), imaging.PNG))
 	return encoded.Bytes()

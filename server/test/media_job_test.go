@@ -80,6 +80,15 @@ func TestCreateJob_RefusesInvalidRequest(t *testing.T) {
 	assert.Equal(t, credit.SignupCredits, user.getBalance())
 }
 
+func TestCreateJob_RefusesSoundEffectPromptBeyondProviderLimit(t *testing.T) {
+	user := newFixture(t).createGuest()
+	user.createJob(api.JobTypeSfx, strings.Repeat("雨", 450))
+
+	result := user.send("POST", "/jobs", createJobRequest(api.JobTypeSfx, strings.Repeat("雨", 451)))
+
+	assert.Equal(t, api.ErrorCodeCharacterLimitExceeded, result.getError().Code)
+}
+
 func TestCreateJob_RefusesUnaffordableJob(t *testing.T) {
 	f, _ := newMediaFixture(t)
 	user := f.createGuest()

@@ -2,6 +2,7 @@ package test
 
 import (
 	"image"
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -98,6 +99,19 @@ func TestMusicJob_ReferencesFirst30SecondsOfSample(t *testing.T) {
 
 	require.Equal(t, api.JobStatusSucceeded, job.Status)
 	assert.Contains(t, provider.listBodies(musicRoute)[0], `"range":{"end_ms":30000,"start_ms":0}`)
+}
+
+func TestMusicJob_UploadsSampleOnceAcrossRetries(t *testing.T) {
+	f, provider := newMediaFixture(t)
+	user := f.createGuest()
+	request := createJobRequest(api.JobTypeMusic, "piano")
+	request.UploadID = new(user.uploadMediaInput(fakeprovider.SynthesizeMusic("sample", 1)).ID)
+	provider.failNextRequest(musicRoute, http.StatusTooManyRequests)
+
+	job := f.completeJob(user, request)
+
+	require.Equal(t, api.JobStatusSucceeded, job.Status)
+	assert.Len(t, provider.listBodies(sampleRoute), 1)
 }
 
 func TestJob_ReportsProviderFailure(t *testing.T) {

@@ -14,7 +14,7 @@ import (
 
 // eventStream reads server-sent events as a test asks for them.
 type eventStream struct {
-	t        *testing.T
+	t        testing.TB
 	response *http.Response
 	reader   *bufio.Reader
 	// text joins the delta events read so far.

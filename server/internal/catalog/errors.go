@@ -33,17 +33,29 @@ func (e *RetryableError) Error() string {
 // NewHTTPError describes a provider's HTTP error by status and error code. It leaves out the
 // response's message, which can repeat the API key or the user's text.
 func NewHTTPError(statusCode int, providerCode string, header http.Header) error {
-	if statusCode == http.StatusTooManyRequests || statusCode >= http.StatusInternalServerError {
-		return &RetryableError{StatusCode: statusCode, RetryAfter: parseRetryAfter(header.Get("Retry-After"))}
+	if isTransient(statusCode, header) {
+		return &RetryableError{StatusCode: statusCode, RetryAfter: parseRetryDelay(header)}
 	}
 	return fmt.Errorf("provider answered HTTP %d with code %q", statusCode, providerCode)
 }
 
-func parseRetryAfter(value string) time.Duration {
-	if seconds, err := strconv.ParseFloat(value, 64); err == nil {
-		return time.Duration(seconds * float64(time.Second))
+// isTransient follows the OpenAI and Anthropic SDKs, in which X-Should-Retry overrides the status.
+func isTransient(statusCode int, header http.Header) bool {
+	if shouldRetry, err := strconv.ParseBool(header.Get("X-Should-Retry")); err == nil {
+		return shouldRetry
 	}
-	if date, err := http.ParseTime(value); err == nil {
+	return statusCode == http.StatusRequestTimeout || statusCode == http.StatusConflict ||
+		statusCode == http.StatusTooManyRequests || statusCode >= http.StatusInternalServerError
+}
+
+func parseRetryDelay(header http.Header) time.Duration {
+	if delay, err := time.ParseDuration(header.Get("Retry-After-Ms") + "ms"); err == nil {
+		return delay
+	}
+	if delay, err := time.ParseDuration(header.Get("Retry-After") + "s"); err == nil {
+		return delay
+	}
+	if date, err := http.ParseTime(header.Get("Retry-After")); err == nil {
 		return time.Until(date)
 	}
 	return 0

@@ -3,8 +3,10 @@ package catalog
 import (
 	"context"
 	"time"
+	"unicode/utf8"
 
 	"medley/server/api"
+	"medley/server/internal/apperror"
 )
 
 const defaultJobTimeout = 10 * time.Minute
@@ -16,6 +18,8 @@ type MediaRequest struct {
 	DurationSeconds int
 	// Input is the JPEG to edit or the sample to imitate, or nil.
 	Input *MediaInput
+	// SampleID is what MusicAdapter.UploadSample returned for Input.
+	SampleID string
 }
 
 // MediaInput is an uploaded file.
@@ -43,8 +47,10 @@ type (
 		DeleteVideo(ctx context.Context, operationID string) error
 	}
 
-	// MusicAdapter creates music, in the style of request.Input if that is set.
+	// MusicAdapter creates music, in the style of request.SampleID if that is set.
 	MusicAdapter interface {
+		// UploadSample is a call of its own because it is billed, so a retry of GenerateMusic must not repeat it.
+		UploadSample(ctx context.Context, sample *MediaInput) (sampleID string, err error)
 		GenerateMusic(ctx context.Context, model Model, request MediaRequest) ([]byte, error)
 		// GetMaxSampleDuration returns how much of the start of a sample is used.
 		GetMaxSampleDuration() time.Duration
@@ -53,6 +59,8 @@ type (
 	// SoundEffectAdapter creates a sound effect.
 	SoundEffectAdapter interface {
 		GenerateSoundEffect(ctx context.Context, model Model, request MediaRequest) ([]byte, error)
+		// GetMaxSoundEffectPromptLength returns the most characters that the provider accepts.
+		GetMaxSoundEffectPromptLength() int
 	}
 )
 
@@ -63,6 +71,18 @@ func (m Model) CalculateJobCost(durationSeconds int) int {
 	}
 	periodCount := (durationSeconds + m.CostPeriodSeconds - 1) / m.CostPeriodSeconds
 	return m.CostPerJob * max(periodCount, 1)
+}
+
+// CheckPromptLength returns character_limit_exceeded if the provider would reject prompt for its length.
+func (m Model) CheckPromptLength(prompt string) error {
+	if m.Kind != api.ModelKindSfx {
+		return nil
+	}
+	maxLength := m.Adapter.(SoundEffectAdapter).GetMaxSoundEffectPromptLength()
+	if length := utf8.RuneCountInString(prompt); length > maxLength {
+		return apperror.New(api.ErrorCodeCharacterLimitExceeded, "prompt must have at most %d characters for model %q, got %d", maxLength, m.ID, length)
+	}
+	return nil
 }
 
 // GetJobTimeout returns how long a job on the model may run.

@@ -60,6 +60,9 @@ func (s *Service) insertJob(ctx context.Context, tx pgx.Tx, wallet *credit.Walle
 	if err := model.CheckPlan(wallet.Plan); err != nil {
 		return jobRow{}, err
 	}
+	if err := model.CheckPromptLength(request.Prompt); err != nil {
+		return jobRow{}, err
+	}
 	if request.UploadID != nil {
 		if _, err := upload.GetFile(ctx, tx, wallet.UserID, *request.UploadID, rule.uploadKind); err != nil {
 			return jobRow{}, err

@@ -33,13 +33,25 @@ func (s *Service) generateOutput(ctx context.Context, job claimedJob) ([]byte, e
 	case api.ModelKindVideo:
 		return s.generateVideo(ctx, job, request)
 	case api.ModelKindMusic:
-		generate = job.model.Adapter.(catalog.MusicAdapter).GenerateMusic
+		return generateMusic(ctx, job.model, request)
 	case api.ModelKindSfx:
 		generate = job.model.Adapter.(catalog.SoundEffectAdapter).GenerateSoundEffect
 	default:
 		generate = job.model.Adapter.(catalog.ImageAdapter).GenerateImage
 	}
 	return callWithRetries(ctx, func() ([]byte, error) { return generate(ctx, job.model, request) })
+}
+
+func generateMusic(ctx context.Context, model catalog.Model, request catalog.MediaRequest) ([]byte, error) {
+	adapter := model.Adapter.(catalog.MusicAdapter)
+	if request.Input != nil {
+		var err error
+		request.SampleID, err = callWithRetries(ctx, func() (string, error) { return adapter.UploadSample(ctx, request.Input) })
+		if err != nil {
+			return nil, err
+		}
+	}
+	return callWithRetries(ctx, func() ([]byte, error) { return adapter.GenerateMusic(ctx, model, request) })
 }
 
 // readInput reads the job's upload whoever owns it now; CreateJob has checked the access.

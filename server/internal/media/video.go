@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"net"
 	"time"
 
@@ -47,7 +48,8 @@ func (s *Service) generateVideo(ctx context.Context, job claimedJob, request cat
 		content, err := adapter.PollVideo(ctx, job.OperationID)
 		_, isRetryable := errors.AsType[*catalog.RetryableError](err)
 		_, isConnectionError := errors.AsType[net.Error](err)
-		if content != nil || err != nil && !isRetryable && !isConnectionError {
+		isTruncated := errors.Is(err, io.ErrUnexpectedEOF)
+		if content != nil || err != nil && !isRetryable && !isConnectionError && !isTruncated {
 			return content, err
 		}
 	}

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 
 	sdk "github.com/anthropics/anthropic-sdk-go/v2"
 	"github.com/anthropics/anthropic-sdk-go/v2/option"
@@ -14,6 +15,9 @@ import (
 	"medley/server/api"
 	"medley/server/internal/catalog"
 )
+
+// transientEventTypes are the types of an error event that stand for HTTP 429 and 5xx.
+var transientEventTypes = []string{"rate_limit_error", "api_error", "timeout_error", "overloaded_error"}
 
 // Adapter calls one provider.
 type Adapter struct {
@@ -110,7 +114,7 @@ func convertError(err error) error {
 	errorType := string(apiError.Type())
 	header := apiError.Response.Header
 	switch {
-	case errorType == "overloaded_error": // Also sent as an event after HTTP 200.
+	case apiError.StatusCode == http.StatusOK && slices.Contains(transientEventTypes, errorType):
 		return &catalog.RetryableError{StatusCode: apiError.StatusCode}
 	case apiError.StatusCode == http.StatusTooManyRequests && header.Get("Retry-After") == "":
 		return errors.New("provider answered HTTP 429 without Retry-After: the spend limit is reached")

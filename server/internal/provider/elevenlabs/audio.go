@@ -13,7 +13,10 @@ import (
 	"medley/server/internal/catalog"
 )
 
-const maxSampleDuration = 30 * time.Second
+const (
+	maxSampleDuration          = 30 * time.Second
+	maxSoundEffectPromptLength = 450
+)
 
 type object = map[string]any
 
@@ -24,29 +27,28 @@ func (a *Adapter) GenerateSoundEffect(ctx context.Context, model catalog.Model, 
 	})
 }
 
+// GetMaxSoundEffectPromptLength implements catalog.SoundEffectAdapter.
+func (a *Adapter) GetMaxSoundEffectPromptLength() int { return maxSoundEffectPromptLength }
+
 // GetMaxSampleDuration implements catalog.MusicAdapter.
 func (a *Adapter) GetMaxSampleDuration() time.Duration { return maxSampleDuration }
 
 // GenerateMusic implements catalog.MusicAdapter.
 func (a *Adapter) GenerateMusic(ctx context.Context, model catalog.Model, request catalog.MediaRequest) ([]byte, error) {
 	durationMs := request.DurationSeconds * 1000
-	if request.Input == nil {
+	if request.SampleID == "" {
 		return a.postJSON(ctx, "/v1/music", object{
 			"model_id": model.ProviderModel, "prompt": request.Prompt, "music_length_ms": durationMs,
 		})
 	}
 
-	songID, err := a.uploadSample(ctx, request.Input)
-	if err != nil {
-		return nil, err
-	}
 	// A chunk's text is a section name and lyrics, so the prompt goes into its styles.
 	chunk := object{
 		"text":            "[Instrumental]",
 		"duration_ms":     durationMs,
 		"positive_styles": []string{request.Prompt},
 		"conditioning_ref": object{
-			"song_id": songID,
+			"song_id": request.SampleID,
 			"range":   object{"start_ms": 0, "end_ms": min(request.Input.Duration, maxSampleDuration).Milliseconds()},
 		},
 	}
@@ -55,7 +57,8 @@ func (a *Adapter) GenerateMusic(ctx context.Context, model catalog.Model, reques
 	})
 }
 
-func (a *Adapter) uploadSample(ctx context.Context, sample *catalog.MediaInput) (songID string, err error) {
+// UploadSample implements catalog.MusicAdapter.
+func (a *Adapter) UploadSample(ctx context.Context, sample *catalog.MediaInput) (songID string, err error) {
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
 	part, err := form.CreatePart(textproto.MIMEHeader{

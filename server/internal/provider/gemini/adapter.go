@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"net"
 	"net/http"
 	"time"
 
@@ -12,6 +13,18 @@ import (
 
 	"medley/server/internal/catalog"
 )
+
+// refusalFinishReasons are the finish reasons of a safety refusal.
+var refusalFinishReasons = map[genai.FinishReason]bool{
+	genai.FinishReasonSafety: true, genai.FinishReasonProhibitedContent: true, genai.FinishReasonBlocklist: true,
+	genai.FinishReasonSPII: true, genai.FinishReasonRecitation: true, genai.FinishReasonEscalation: true,
+	genai.FinishReasonImageSafety: true, genai.FinishReasonImageProhibitedContent: true, genai.FinishReasonImageRecitation: true,
+}
+
+// newConfig turns off automatic continuation, with which the SDK would send further billed requests.
+func newConfig() *genai.GenerateContentConfig {
+	return &genai.GenerateContentConfig{AutomaticContinuation: new(false)}
+}
 
 // Adapter calls one provider.
 type Adapter struct {
@@ -38,9 +51,12 @@ func NewAdapter(baseURL, apiKey string, httpClient *http.Client) (*Adapter, erro
 
 // convertError removes the provider's message from an SDK error and classifies the failure.
 func convertError(err error) error {
+	if _, isConnectionError := errors.AsType[net.Error](err); isConnectionError {
+		return err
+	}
 	apiError, ok := errors.AsType[genai.APIError](err)
 	if !ok {
-		return err
+		return errors.New("response is incomplete or malformed") // The SDK's error quotes the response.
 	}
 	for _, detail := range apiError.Details {
 		retryDelay, _ := detail["retryDelay"].(string)

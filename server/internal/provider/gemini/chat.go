@@ -39,15 +39,15 @@ func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request c
 		}
 	}
 
+	if refusalFinishReasons[finishReason] {
+		return result, &catalog.RefusalError{Reason: tail.getFinishMessage()}
+	}
 	switch finishReason {
 	case genai.FinishReasonStop:
 		return result, nil
-	case genai.FinishReasonMaxTokens:
+	case genai.FinishReasonMaxTokens, genai.FinishReasonContinuation:
 		result.IsTruncated = true
 		return result, nil
-	case genai.FinishReasonSafety, genai.FinishReasonProhibitedContent, genai.FinishReasonBlocklist,
-		genai.FinishReasonSPII, genai.FinishReasonRecitation:
-		return result, &catalog.RefusalError{Reason: tail.getFinishMessage()}
 	case "":
 		return result, catalog.ErrNoFinishSignal
 	default:
@@ -100,7 +100,8 @@ func buildContents(request catalog.ChatRequest) []*genai.Content {
 }
 
 func buildConfig(model catalog.Model, request catalog.ChatRequest) *genai.GenerateContentConfig {
-	config := &genai.GenerateContentConfig{MaxOutputTokens: int32(request.MaxOutputTokens)}
+	config := newConfig()
+	config.MaxOutputTokens = int32(request.MaxOutputTokens)
 	if request.SystemPrompt != "" {
 		config.SystemInstruction = genai.NewContentFromText(request.SystemPrompt, genai.RoleUser)
 	}

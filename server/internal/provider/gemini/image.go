@@ -23,11 +23,11 @@ func (a *Adapter) GenerateImage(ctx context.Context, model catalog.Model, reques
 	if source := request.Input; source != nil {
 		content.Parts = append(content.Parts, genai.NewPartFromBytes(source.Content, source.ContentType))
 	}
+	config := newConfig()
+	config.ResponseModalities = []string{string(genai.ModalityImage)}
+	config.ImageConfig = &genai.ImageConfig{AspectRatio: aspectRatios[request.Size], ImageSize: "1K"}
 	ctx, tail := recordStreamTail(ctx)
-	response, err := a.client.Models.GenerateContent(ctx, model.ProviderModel, []*genai.Content{content}, &genai.GenerateContentConfig{
-		ResponseModalities: []string{string(genai.ModalityImage)},
-		ImageConfig:        &genai.ImageConfig{AspectRatio: aspectRatios[request.Size], ImageSize: "1K"},
-	})
+	response, err := a.client.Models.GenerateContent(ctx, model.ProviderModel, []*genai.Content{content}, config)
 	if err != nil {
 		return nil, convertError(err)
 	}
@@ -41,9 +41,7 @@ func (a *Adapter) GenerateImage(ctx context.Context, model catalog.Model, reques
 }
 
 func readImage(candidate *genai.Candidate, tail *streamTail) ([]byte, error) {
-	switch candidate.FinishReason {
-	case genai.FinishReasonSafety, genai.FinishReasonProhibitedContent, genai.FinishReasonBlocklist,
-		genai.FinishReasonImageSafety, genai.FinishReasonImageProhibitedContent, genai.FinishReasonImageRecitation:
+	if refusalFinishReasons[candidate.FinishReason] {
 		return nil, &catalog.RefusalError{Reason: tail.getFinishMessage()}
 	}
 	if candidate.Content != nil {

@@ -5,12 +5,18 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 
 	sdk "github.com/openai/openai-go/v3"
 	"github.com/openai/openai-go/v3/option"
 
 	"medley/server/internal/catalog"
 )
+
+// quotaErrorCodes come with HTTP 429, but a retry cannot succeed.
+var quotaErrorCodes = []string{
+	"insufficient_quota", "credit_balance_exhausted", "project_spend_limit_exceeded", "organization_spend_limit_exceeded",
+}
 
 // Adapter calls one provider.
 type Adapter struct {
@@ -29,17 +35,21 @@ func NewAdapter(baseURL, apiKey string, httpClient *http.Client) *Adapter {
 }
 
 // convertError removes the provider's message from an SDK error and classifies the failure.
-func convertError(err error) error {
-	apiError, ok := errors.AsType[*sdk.Error](err)
-	if !ok {
+// response is nil if none arrived.
+func convertError(err error, response *http.Response) error {
+	if response == nil || response.StatusCode < http.StatusBadRequest {
 		return err
 	}
-	switch apiError.Code {
-	case "insufficient_quota":
-		return fmt.Errorf("provider answered HTTP %d with code %q", apiError.StatusCode, apiError.Code)
-	case "content_filter", "moderation_blocked":
+	apiError, ok := errors.AsType[*sdk.Error](err)
+	if !ok { // The SDK cannot decode the error of a compatible server that sends it as a string.
+		return catalog.NewHTTPError(response.StatusCode, "", response.Header)
+	}
+	switch {
+	case apiError.Type == "insufficient_quota" || slices.Contains(quotaErrorCodes, apiError.Code):
+		return fmt.Errorf("provider answered HTTP %d with code %q: the quota is exhausted", apiError.StatusCode, apiError.Code)
+	case apiError.Code == "content_filter" || apiError.Code == "moderation_blocked":
 		return &catalog.RefusalError{Reason: apiError.Message}
 	default:
-		return catalog.NewHTTPError(apiError.StatusCode, apiError.Code, apiError.Response.Header)
+		return catalog.NewHTTPError(apiError.StatusCode, apiError.Code, response.Header)
 	}
 }

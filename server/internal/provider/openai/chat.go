@@ -26,7 +26,7 @@ func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request c
 	var response *http.Response
 	err := a.client.Post(ctx, "chat/completions", buildChatParams(model, request), &response, option.WithJSONSet("stream", true))
 	if err != nil {
-		return catalog.ChatResult{}, convertError(err)
+		return catalog.ChatResult{}, convertError(err, response)
 	}
 	events := ssestream.NewDecoder(response)
 	defer events.Close()

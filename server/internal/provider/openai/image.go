@@ -5,8 +5,10 @@ import (
 	"context"
 	"encoding/base64"
 	"errors"
+	"net/http"
 
 	sdk "github.com/openai/openai-go/v3"
+	"github.com/openai/openai-go/v3/option"
 
 	"medley/server/api"
 	"medley/server/internal/catalog"
@@ -20,9 +22,10 @@ var imageSizes = map[api.ImageSize]string{
 
 // GenerateImage implements catalog.ImageAdapter.
 func (a *Adapter) GenerateImage(ctx context.Context, model catalog.Model, request catalog.MediaRequest) ([]byte, error) {
-	response, err := a.requestImage(ctx, model, request)
+	var httpResponse *http.Response
+	response, err := a.requestImage(ctx, model, request, option.WithResponseInto(&httpResponse))
 	if err != nil {
-		return nil, convertError(err)
+		return nil, convertError(err, httpResponse)
 	}
 	if len(response.Data) == 0 || response.Data[0].B64JSON == "" {
 		return nil, errors.New("response has no data[0].b64_json")
@@ -30,7 +33,7 @@ func (a *Adapter) GenerateImage(ctx context.Context, model catalog.Model, reques
 	return base64.StdEncoding.DecodeString(response.Data[0].B64JSON)
 }
 
-func (a *Adapter) requestImage(ctx context.Context, model catalog.Model, request catalog.MediaRequest) (*sdk.ImagesResponse, error) {
+func (a *Adapter) requestImage(ctx context.Context, model catalog.Model, request catalog.MediaRequest, requestOption option.RequestOption) (*sdk.ImagesResponse, error) {
 	images := sdk.NewImageService(a.client.Options...)
 	if source := request.Input; source != nil {
 		return images.Edit(ctx, sdk.ImageEditParams{
@@ -39,12 +42,12 @@ func (a *Adapter) requestImage(ctx context.Context, model catalog.Model, request
 			Image:        sdk.ImageEditParamsImageUnion{OfFile: sdk.File(bytes.NewReader(source.Content), source.FileName, source.ContentType)},
 			Size:         sdk.ImageEditParamsSize(imageSizes[request.Size]),
 			OutputFormat: sdk.ImageEditParamsOutputFormatJPEG,
-		})
+		}, requestOption)
 	}
 	return images.Generate(ctx, sdk.ImageGenerateParams{
 		Model:        model.ProviderModel,
 		Prompt:       request.Prompt,
 		Size:         sdk.ImageGenerateParamsSize(imageSizes[request.Size]),
 		OutputFormat: sdk.ImageGenerateParamsOutputFormatJPEG,
-	})
+	}, requestOption)
 }

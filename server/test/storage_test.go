@@ -2,7 +2,9 @@ package test
 
 import (
 	"context"
+	"fmt"
 	"net/http"
+	"net/http/httptest"
 	"os"
 	"strings"
 	"testing"
@@ -16,6 +18,7 @@ import (
 	"medley/server/api"
 	"medley/server/dev/devserver"
 	"medley/server/dev/fakeprovider"
+	"medley/server/internal/objectstore"
 )
 
 // newStorageFixture returns a fixture on the S3 server at TEST_S3_ENDPOINT, in a bucket of its own.
@@ -131,4 +134,45 @@ func TestStorage_KeepsUploadThatAnyTableReferences(t *testing.T) {
 	f.expireUploads(30 * 24 * time.Hour)
 
 	assert.Equal(t, http.StatusOK, downloadURL(t, upload.URL).status)
+}
+
+// createStoreOn returns a Store whose S3 server is handler.
+func createStoreOn(t *testing.T, timeout time.Duration, handler http.HandlerFunc) *objectstore.Store {
+	server := httptest.NewServer(handler)
+	t.Cleanup(server.Close)
+	return objectstore.NewStore(objectstore.Config{
+		Endpoint: server.URL, Region: "us-east-1", Bucket: "medley", AccessKeyID: "id", SecretAccessKey: "key", Timeout: timeout,
+	})
+}
+
+func createNotFoundHandler(errorCode string) http.HandlerFunc {
+	return func(w http.ResponseWriter, _ *http.Request) {
+		w.WriteHeader(http.StatusNotFound)
+		_, _ = fmt.Fprintf(w, "<Error><Code>%s</Code></Error>", errorCode)
+	}
+}
+
+func TestStorage_TimesOutOnUnresponsiveServer(t *testing.T) {
+	store := createStoreOn(t, 50*time.Millisecond, func(http.ResponseWriter, *http.Request) { <-t.Context().Done() })
+
+	putErr := store.PutObject(t.Context(), "key", "text/plain", []byte("content"))
+	_, openErr := store.OpenObject(t.Context(), "key", "")
+
+	assert.ErrorIs(t, putErr, context.DeadlineExceeded)
+	assert.Error(t, openErr)
+}
+
+func TestStorage_ReportsMissingBucketAsServerError(t *testing.T) {
+	_, err := createStoreOn(t, waitTimeout, createNotFoundHandler("NoSuchBucket")).OpenObject(t.Context(), "key", "")
+
+	assert.ErrorContains(t, err, "NoSuchBucket")
+}
+
+func TestStorage_DequeuesObjectThatIsAlreadyGone(t *testing.T) {
+	f := newFixture(t)
+	f.execSQL(`INSERT INTO deleted_objects VALUES ('key')`)
+
+	require.NoError(t, createStoreOn(t, waitTimeout, createNotFoundHandler("NoSuchKey")).DeleteQueuedObjects(t.Context(), f.Pool))
+
+	assert.Zero(t, f.countRows("deleted_objects"))
 }

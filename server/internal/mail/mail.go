@@ -48,12 +48,13 @@ func NewSender(config Config) (*Sender, error) {
 	if config.Port == implicitTLSPort {
 		options = append(options, gomail.WithSSL())
 	}
+	authType := gomail.SMTPAuthAutoDiscover
 	if !config.RequireTLS {
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+		authType = gomail.SMTPAuthPlainNoEnc // Without TLS, discovery rejects PLAIN and LOGIN.
 	}
 	if config.Username != "" {
-		options = append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
-			gomail.WithUsername(config.Username), gomail.WithPassword(config.Password))
+		options = append(options, gomail.WithSMTPAuth(authType), gomail.WithUsername(config.Username), gomail.WithPassword(config.Password))
 	}
 	client, err := gomail.NewClient(config.Host, options...)
 	if err != nil {
@@ -74,7 +75,8 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.Text)
 	email.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
-	if err := s.client.DialAndSendWithContext(ctx, email); err != nil {
+	// The client also reports a failed RSET or QUIT, which come after the server has accepted the message.
+	if err := s.client.DialAndSendWithContext(ctx, email); err != nil && !email.IsDelivered() {
 		return fmt.Errorf("send email: %w", err)
 	}
 	return nil

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/jackc/pgx/v5"
 
 	"medley/server/internal/postgres"
@@ -24,8 +23,8 @@ func (s *Store) DeleteQueuedObjects(ctx context.Context, db postgres.Querier) er
 			return nil
 		}
 		for _, key := range keys {
-			if _, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: s.bucket, Key: &key}); err != nil {
-				return fmt.Errorf("delete object %s: %w", key, err)
+			if err := s.deleteObject(ctx, key); err != nil {
+				return err
 			}
 		}
 		if _, err := db.Exec(ctx, `DELETE FROM deleted_objects WHERE object_key = ANY ($1)`, keys); err != nil {

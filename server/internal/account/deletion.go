@@ -52,7 +52,7 @@ func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID) error {
 func (s *Service) HandleDeleteTask(ctx context.Context, task *asynq.Task) error {
 	userID, err := uuid.FromBytes(task.Payload())
 	if err != nil {
-		return fmt.Errorf("payload must be a user id: %w", asynq.SkipRetry)
+		return fmt.Errorf("parse user id: %w", err)
 	}
 	return s.deleteUser(ctx, userID)
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
@@ -16,6 +17,9 @@ import (
 
 // RunJobTask is the type of the task that HandleRunJob handles. Its payload is a job id.
 const RunJobTask = "media:run-job"
+
+// enqueueTimeout keeps an unresponsive Redis from delaying CreateJob.
+const enqueueTimeout = 2 * time.Second
 
 var deadlineFailure = apperror.Error{Code: api.ErrorCodeProviderTimeout, Message: "job passed its deadline"}
 
@@ -57,7 +61,9 @@ func (s *Service) enqueueJobs(ctx context.Context, sql string, args ...any) erro
 }
 
 func (s *Service) enqueueJob(ctx context.Context, id uuid.UUID) error {
-	// Unique keeps RecoverJobs from filling a backlog with copies. It also replaces asynq's retries.
+	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
+	defer cancel()
+	// Unique keeps RecoverJobs from filling a backlog with copies. RecoverJobs replaces asynq's retries.
 	_, err := s.Queue.EnqueueContext(ctx, asynq.NewTask(RunJobTask, id[:]), asynq.Unique(leaseDuration), asynq.MaxRetry(0))
 	if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
 		return fmt.Errorf("enqueue job %s: %w", id, err)

@@ -2,6 +2,7 @@ package test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -70,6 +71,34 @@ func TestMergeGuest_KeepsTheBetterPlan(t *testing.T) {
 			assert.Equal(t, api.PlanPro, f.convertGuest(guest).user.Plan)
 		})
 	}
+}
+
+// createUserWithTwoSubscriptions returns a merged account whose pro plan ends in 20 days and whose plus plan ends in 30.
+func (f *fixture) createUserWithTwoSubscriptions() *client {
+	f.signIn(testEmail).buyProduct("pro_monthly")
+	f.advanceClock(10 * 24 * time.Hour)
+	guest := f.createGuest()
+	guest.buyProduct("plus_monthly")
+	return f.convertGuest(guest)
+}
+
+func TestMergeGuest_FallsBackToTheOtherSubscription(t *testing.T) {
+	f := newFixture(t)
+	user := f.createUserWithTwoSubscriptions()
+
+	f.advanceClock(21 * 24 * time.Hour)
+
+	assert.Equal(t, api.PlanPlus, user.getAccount().Plan)
+}
+
+func TestMergeGuest_GrantsDailyCreditsFromTheEndOfTheLastSubscription(t *testing.T) {
+	f := newFixture(t)
+	user := f.createUserWithTwoSubscriptions()
+	user.setBalance(0)
+
+	f.advanceClock(32 * 24 * time.Hour)
+
+	assert.Equal(t, 20, user.getBalance())
 }
 
 func TestMergeGuest_KeepsTheSettingsOfTheAccount(t *testing.T) {

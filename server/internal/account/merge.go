@@ -9,7 +9,6 @@ import (
 
 	"medley/server/api"
 	"medley/server/internal/apperror"
-	"medley/server/internal/billing"
 	"medley/server/internal/credit"
 	"medley/server/internal/postgres"
 )
@@ -44,7 +43,7 @@ func (s *Service) mergeGuest(ctx context.Context, tx pgx.Tx, guestID, userID uui
 	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
 		return fmt.Errorf("move guest rows: %w", err)
 	}
-	return billing.RefreshPlans(ctx, tx, s.Now(), userID)
+	return credit.RefreshPlans(ctx, tx, s.Now(), userID)
 }
 
 // movePaidCredits leaves free credits behind, so that new guests cannot be used to collect sign-up grants.

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"medley/server/internal/credit"
 	"medley/server/internal/postgres"
 )
 
@@ -61,7 +62,7 @@ func (s *Service) redeemSubscription(ctx context.Context, tx pgx.Tx, claim subsc
 	if err != nil {
 		return fmt.Errorf("store subscription: %w", err)
 	}
-	return RefreshPlans(ctx, tx, now, claim.userID, current.UserID)
+	return credit.RefreshPlans(ctx, tx, now, claim.userID, current.UserID)
 }
 
 // lockSubscription serializes the claims of subscriptionID, and locks the rows of its holder and of
@@ -81,25 +82,4 @@ func lockSubscription(ctx context.Context, tx pgx.Tx, subscriptionID string, use
 		return subscription{}, fmt.Errorf("read subscription: %w", err)
 	}
 	return current, nil
-}
-
-// RefreshPlans gives each user the plan of its best subscription that is active at now.
-// Without one, the plan ends at now unless it has already ended.
-func RefreshPlans(ctx context.Context, tx pgx.Tx, now time.Time, userIDs ...uuid.UUID) error {
-	_, err := tx.Exec(ctx, `
-		UPDATE users
-		SET plan = coalesce(best.plan, 'free'),
-		    subscription_expires_at = coalesce(
-		        best.period_ends_at,
-		        CASE WHEN subscription_expires_at > $2 THEN $2 ELSE subscription_expires_at END)
-		FROM unnest($1::uuid[]) AS target (id)
-		LEFT JOIN LATERAL (
-			SELECT plan, period_ends_at FROM subscriptions WHERE user_id = target.id AND period_ends_at > $2
-			ORDER BY plan = 'pro' DESC, period_ends_at DESC LIMIT 1
-		) AS best ON true
-		WHERE users.id = target.id`, userIDs, now)
-	if err != nil {
-		return fmt.Errorf("refresh plans: %w", err)
-	}
-	return nil
 }

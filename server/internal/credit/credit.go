@@ -44,7 +44,7 @@ func NewService(pool *pgxpool.Pool, now func() time.Time) *Service {
 type Wallet struct {
 	UserID  uuid.UUID
 	Balance int
-	// Plan is free once the subscription has expired.
+	// Plan is that of the best active subscription, or free.
 	Plan api.Plan
 
 	reservedCredits int
@@ -61,7 +61,7 @@ type Entry struct {
 	Detail  string
 }
 
-// LockWallet locks the user's row in tx and applies any daily grant that is due.
+// LockWallet locks the user's row in tx, ends an expired plan and applies any daily grant that is due.
 func (s *Service) LockWallet(ctx context.Context, tx pgx.Tx, userID uuid.UUID) (*Wallet, error) {
 	wallet := &Wallet{UserID: userID, tx: tx, now: s.now()}
 	var lastGrantDate time.Time
@@ -85,11 +85,17 @@ func (s *Service) LockWallet(ctx context.Context, tx pgx.Tx, userID uuid.UUID) (
 		return nil, fmt.Errorf("lock wallet: %w", err)
 	}
 
-	if subscriptionExpiresAt != nil {
+	if wallet.Plan != api.PlanFree {
 		if subscriptionExpiresAt.After(wallet.now) {
 			return wallet, nil
 		}
-		wallet.Plan = api.PlanFree
+		// The user may hold another subscription. The second call finds an active plan or the free one.
+		if err := RefreshPlans(ctx, tx, wallet.now, userID); err != nil {
+			return nil, err
+		}
+		return s.LockWallet(ctx, tx, userID)
+	}
+	if subscriptionExpiresAt != nil {
 		// Days that a subscription covered earn no daily grant.
 		if expiryDate := subscriptionExpiresAt.Truncate(oneDay); expiryDate.After(lastGrantDate) {
 			lastGrantDate = expiryDate

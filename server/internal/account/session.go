@@ -15,8 +15,12 @@ import (
 	"medley/server/internal/postgres"
 )
 
-// lastUsedPrecision bounds how often a request writes last_used_at.
-const lastUsedPrecision = time.Hour
+const (
+	// lastUsedPrecision bounds how often a request writes last_used_at.
+	lastUsedPrecision = time.Hour
+	// maxSessionsPerKind bounds a user's sessions. One more revokes the least recently used of its kind.
+	maxSessionsPerKind = 50
+)
 
 // SessionKind is the kind of device that holds a session.
 type SessionKind string
@@ -93,8 +97,12 @@ func (s *Service) startSession(ctx context.Context, tx pgx.Tx, userID uuid.UUID,
 	}
 	sessionID, now := uuid.New(), s.Now()
 	_, err = tx.Exec(ctx, `
+		WITH revoked AS (
+			DELETE FROM sessions WHERE id IN (
+				SELECT id FROM sessions WHERE user_id = $2 AND kind = $3 ORDER BY last_used_at DESC OFFSET $6)
+		)
 		INSERT INTO sessions (id, user_id, kind, device_name, created_at, last_used_at)
-		VALUES ($1, $2, $3, $4, $5, $5)`, sessionID, userID, kind, deviceName, now)
+		VALUES ($1, $2, $3, $4, $5, $5)`, sessionID, userID, kind, deviceName, now, maxSessionsPerKind-1)
 	if err != nil {
 		return api.SignInResult{}, fmt.Errorf("insert session: %w", err)
 	}

@@ -8,6 +8,8 @@ type userTable struct {
 	ownerCondition string
 	// isMerged moves a guest's rows to the account by updating user_id. Child rows follow their parent.
 	isMerged bool
+	// sortColumn orders the rows of an export. It may be empty.
+	sortColumn string
 	// fileColumns hold object keys.
 	fileColumns []string
 }
@@ -24,21 +26,21 @@ var userTables = []userTable{
 	{name: "users", ownerCondition: `id = $1`},
 	{name: "merged_guests", ownerCondition: ownedByUser},
 	{name: "settings", ownerCondition: ownedByUser},
-	{name: "sessions", ownerCondition: ownedByUser},
+	{name: "sessions", ownerCondition: ownedByUser, sortColumn: "created_at"},
 	{name: "watch_pairings", ownerCondition: `approver_session_id IN (SELECT id FROM sessions WHERE user_id = $1)`},
 	{name: "watch_pairing_failures", ownerCondition: ownedByUser, isMerged: true},
-	{name: "credit_ledger", ownerCondition: ownedByUser},
+	{name: "credit_ledger", ownerCondition: ownedByUser, sortColumn: "created_at"},
 	{name: "credit_reservations", ownerCondition: ownedByUser},
-	{name: "purchases", ownerCondition: ownedByUser, isMerged: true},
+	{name: "purchases", ownerCondition: ownedByUser, sortColumn: "created_at", isMerged: true},
 	{name: "subscriptions", ownerCondition: ownedByUser, isMerged: true},
-	{name: "uploads", ownerCondition: ownedByUser, isMerged: true, fileColumns: []string{"object_key"}},
-	{name: "documents", ownerCondition: ownedByUser, isMerged: true, fileColumns: []string{"object_key"}},
-	{name: "conversations", ownerCondition: ownedByUser, isMerged: true},
-	{name: "messages", ownerCondition: ownedByConversation},
+	{name: "uploads", ownerCondition: ownedByUser, sortColumn: "created_at", isMerged: true, fileColumns: []string{"object_key"}},
+	{name: "documents", ownerCondition: ownedByUser, sortColumn: "created_at", isMerged: true, fileColumns: []string{"object_key"}},
+	{name: "conversations", ownerCondition: ownedByUser, sortColumn: "created_at", isMerged: true},
+	{name: "messages", ownerCondition: ownedByConversation, sortColumn: "created_at"},
 	{name: "message_attachments", ownerCondition: ownedByMessage},
-	{name: "reply_reports", ownerCondition: ownedByMessage},
-	{name: "tool_runs", ownerCondition: ownedByUser, isMerged: true},
-	{name: "scans", ownerCondition: ownedByUser, isMerged: true},
-	{name: "photo_analyses", ownerCondition: ownedByUser, isMerged: true},
-	{name: "media_jobs", ownerCondition: ownedByUser, isMerged: true, fileColumns: []string{"output_key", "thumbnail_key"}},
+	{name: "reply_reports", ownerCondition: ownedByMessage, sortColumn: "created_at"},
+	{name: "tool_runs", ownerCondition: ownedByUser, sortColumn: "created_at", isMerged: true},
+	{name: "scans", ownerCondition: ownedByUser, sortColumn: "created_at", isMerged: true},
+	{name: "photo_analyses", ownerCondition: ownedByUser, sortColumn: "created_at", isMerged: true},
+	{name: "media_jobs", ownerCondition: ownedByUser, sortColumn: "created_at", isMerged: true, fileColumns: []string{"output_key", "thumbnail_key"}},
 }

@@ -1,14 +1,13 @@
 package httpapi
 
 import (
+	"fmt"
 	"net/http"
+	"os"
 	"time"
 
 	"medley/server/api"
-	"medley/server/internal/ratelimit"
 )
-
-var accountExportRule = ratelimit.Rule{Name: "account exports per user", Count: 10, Period: time.Hour}
 
 // GetAccount implements api.ServerInterface.
 func (s *Server) GetAccount(w http.ResponseWriter, r *http.Request) {
@@ -21,14 +20,24 @@ func (s *Server) DeleteAccount(w http.ResponseWriter, r *http.Request) {
 	writeNoContent(w, r, s.Accounts.RequestDeletion(r.Context(), GetUserID(r)))
 }
 
-// ExportAccount implements api.ServerInterface.
+// ExportAccount implements api.ServerInterface. The export goes through a temporary file, so that
+// it occupies no memory and a slow client holds no database connection.
 func (s *Server) ExportAccount(w http.ResponseWriter, r *http.Request) {
-	if err := s.Limiter.Check(r.Context(), accountExportRule, GetUserID(r).String()); err != nil {
+	file, err := os.CreateTemp("", "medley-export-")
+	if err != nil {
+		WriteError(w, r, fmt.Errorf("create export file: %w", err))
+		return
+	}
+	defer file.Close()
+	_ = os.Remove(file.Name()) // The open file stays usable, and a crash leaves no user data behind.
+
+	if err := s.Accounts.WriteExport(r.Context(), GetUserID(r), file); err != nil {
 		WriteError(w, r, err)
 		return
 	}
-	export, err := s.Accounts.ExportAccount(r.Context(), GetUserID(r))
-	WriteResult(w, r, export, err)
+	w.Header().Set("Content-Type", "application/json")
+	setWriteTimeout(w, fileWriteTimeout)
+	http.ServeContent(w, r, "", time.Time{}, file)
 }
 
 // ListSessions implements api.ServerInterface.

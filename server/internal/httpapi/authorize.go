@@ -4,7 +4,6 @@ import (
 	"context"
 	"net/http"
 	"strings"
-	"time"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
@@ -13,17 +12,12 @@ import (
 	"medley/server/api"
 	"medley/server/internal/account"
 	"medley/server/internal/apperror"
-	"medley/server/internal/ratelimit"
 )
 
 // ipv6PrefixBits is the block that one subscriber usually controls.
 const ipv6PrefixBits = 64
 
-const (
-	pairingPollRoute = "POST /auth/pairings/token"
-	// pairingPollFactor multiplies AuthRequestsPerMinute to give the limit of pairingPollRoute.
-	pairingPollFactor = 10
-)
+const pairingPollRoute = "POST /auth/pairings/token"
 
 // publicRoutes need no session. They are the operations with `security: []` in openapi.yaml.
 var publicRoutes = map[string]bool{
@@ -83,16 +77,7 @@ func (s *Server) authorizeRequest(r *http.Request) (context.Context, error) {
 	if session.Kind == account.SessionKindWatch && !watchRoutes[route] {
 		return nil, apperror.New(api.ErrorCodeForbidden, "a watch session may not call %s", route)
 	}
-	rule := ratelimit.Rule{Name: "requests per user", Count: s.Config.UserRequestsPerMinute, Period: time.Minute}
-	return context.WithValue(ctx, sessionContextKey{}, session), s.Limiter.Check(ctx, rule, session.UserID.String())
-}
-
-// getAuthRule counts pairing polls separately, so that a waiting watch cannot block sign-ins from its address.
-func (s *Server) getAuthRule(route string) ratelimit.Rule {
-	if route == pairingPollRoute {
-		return ratelimit.Rule{Name: "pairing polls per address", Count: s.Config.AuthRequestsPerMinute * pairingPollFactor, Period: time.Minute}
-	}
-	return ratelimit.Rule{Name: "auth requests per address", Count: s.Config.AuthRequestsPerMinute, Period: time.Minute}
+	return context.WithValue(ctx, sessionContextKey{}, session), s.checkUserRates(ctx, route, session.UserID)
 }
 
 func getRoute(r *http.Request) string {

@@ -1,18 +1,16 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"io"
 	"net/http"
 	"strconv"
-	"time"
 
 	"medley/server/api"
 	"medley/server/internal/objectstore"
 	"medley/server/internal/upload"
 )
-
-const fileWriteTimeout = 10 * time.Minute
 
 // CreateUpload implements api.ServerInterface.
 func (s *Server) CreateUpload(w http.ResponseWriter, r *http.Request) {
@@ -28,7 +26,9 @@ func (s *Server) GetFile(w http.ResponseWriter, r *http.Request, key string, par
 		WriteError(w, r, err)
 		return
 	}
-	object, err := s.Objects.OpenObject(r.Context(), key, r.Header.Get("Range"))
+	ctx, cancel := context.WithTimeout(r.Context(), fileWriteTimeout)
+	defer cancel()
+	object, err := s.Objects.OpenObject(ctx, key, r.Header.Get("Range"))
 	if errors.Is(err, objectstore.ErrRangeNotSatisfiable) {
 		w.WriteHeader(http.StatusRequestedRangeNotSatisfiable)
 		return
@@ -48,6 +48,6 @@ func (s *Server) GetFile(w http.ResponseWriter, r *http.Request, key string, par
 		w.WriteHeader(http.StatusPartialContent)
 	}
 	// After the header, a failure can only shorten the body, which Content-Length reveals.
-	_ = http.NewResponseController(w).SetWriteDeadline(time.Now().Add(fileWriteTimeout))
+	setWriteTimeout(w, fileWriteTimeout)
 	_, _ = io.Copy(w, object.Body)
 }

@@ -6,11 +6,18 @@ import (
 	"math"
 	"net/http"
 	"strconv"
+	"time"
 
 	"medley/server/api"
 	"medley/server/internal/apperror"
 	"medley/server/internal/postgres"
 	"medley/server/internal/sse"
+)
+
+// The write timeouts bound how long a client that reads slowly, or not at all, holds its response.
+const (
+	jsonWriteTimeout = 2 * time.Minute
+	fileWriteTimeout = 10 * time.Minute
 )
 
 // WriteResult sends result as JSON, or err if that is not nil.
@@ -70,8 +77,13 @@ func reportError(r *http.Request, err error) *apperror.Error {
 
 func writeJSON(w http.ResponseWriter, status int, body any) {
 	w.Header().Set("Content-Type", "application/json")
+	setWriteTimeout(w, jsonWriteTimeout)
 	w.WriteHeader(status)
 	_ = json.NewEncoder(w).Encode(body) // The client may be gone.
+}
+
+func setWriteTimeout(w http.ResponseWriter, timeout time.Duration) {
+	_ = http.NewResponseController(w).SetWriteDeadline(time.Now().Add(timeout)) // Fails only on a closed connection.
 }
 
 func getStatus(code api.ErrorCode) int {

@@ -32,6 +32,9 @@ type Config struct {
 	TrustedProxies        []string `env:"TRUSTED_PROXIES" validate:"dive,cidr"`
 	AuthRequestsPerMinute int      `env:"AUTH_REQUESTS_PER_MINUTE" envDefault:"20"`
 	UserRequestsPerMinute int      `env:"USER_REQUESTS_PER_MINUTE" envDefault:"600"`
+	// The concurrency limits apply to each process. That of an address covers the routes without a session.
+	UserConcurrentRequests    int `env:"USER_CONCURRENT_REQUESTS" envDefault:"50"`
+	AddressConcurrentRequests int `env:"ADDRESS_CONCURRENT_REQUESTS" envDefault:"500"`
 }
 
 // Server implements api.ServerInterface.
@@ -56,6 +59,8 @@ type Server struct {
 	Photos    *photo.Service
 	Media     *media.Service
 	Library   *library.Service
+
+	concurrency ratelimit.ConcurrencyLimiter
 }
 
 // NewRouter returns the routes of server. Every route needs a session unless publicRoutes lists it.
@@ -74,7 +79,7 @@ func NewRouter(server *Server) chi.Router {
 	router.MethodNotAllowed(writeRouteNotFound)
 
 	api.HandlerWithOptions(server, api.ChiServerOptions{
-		BaseRouter: router.With(server.Authorize),
+		BaseRouter: router.With(server.Authorize, server.limitConcurrency),
 		ErrorHandlerFunc: func(w http.ResponseWriter, r *http.Request, err error) {
 			WriteError(w, r, apperror.NewInvalidRequest("%v", err))
 		},

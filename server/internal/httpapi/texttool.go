@@ -53,9 +53,6 @@ func (s *Server) DeleteToolRun(w http.ResponseWriter, r *http.Request, id api.ID
 
 // CreateToolAttachments implements api.ServerInterface.
 func (s *Server) CreateToolAttachments(w http.ResponseWriter, r *http.Request, id api.ID) {
-	if !s.checkDocumentRate(w, r) {
-		return
-	}
 	if request, ok := readJSONWithLimit[api.ToolAttachmentsRequest](w, r, maxToolJSONBytes); ok {
 		attachments, err := s.Tools.CreateAttachments(r.Context(), GetUserID(r), id, request)
 		WriteResult(w, r, attachments, err)

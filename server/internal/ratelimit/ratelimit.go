@@ -1,4 +1,4 @@
-// Package ratelimit counts requests in Redis, so that a limit holds across processes.
+// Package ratelimit limits the rate of requests across processes, and their concurrency in each.
 package ratelimit
 
 import (
@@ -22,7 +22,7 @@ type Rule struct {
 	Period time.Duration
 }
 
-// Limiter applies rules.
+// Limiter counts requests in Redis, so that a Rule holds across processes.
 type Limiter struct {
 	limiter *redis_rate.Limiter
 }

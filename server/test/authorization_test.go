@@ -20,17 +20,25 @@ var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
 
 type authenticatedRoute struct{ method, pattern string }
 
+// apiContract is the part of openapi.yaml that tests read: its operations by path and method.
+type apiContract struct {
+	Paths map[string]map[string]struct{ Security *[]any }
+}
+
+func readContract(t testing.TB) apiContract {
+	content, err := os.ReadFile("../api/openapi.yaml")
+	require.NoError(t, err)
+	var contract apiContract
+	require.NoError(t, yaml.Unmarshal(content, &contract))
+	require.NotEmpty(t, contract.Paths)
+	return contract
+}
+
 // listAuthenticatedRoutes returns every route of the production router that openapi.yaml does not declare public.
 func (f *fixture) listAuthenticatedRoutes() []authenticatedRoute {
-	content, err := os.ReadFile("../api/openapi.yaml")
-	require.NoError(f.t, err)
-	var contract struct {
-		Paths map[string]map[string]struct{ Security *[]any }
-	}
-	require.NoError(f.t, yaml.Unmarshal(content, &contract))
-
+	contract := readContract(f.t)
 	var routes []authenticatedRoute
-	err = chi.Walk(httpapi.NewRouter(f.Server.Server), func(method, pattern string, _ http.Handler, _ ...func(http.Handler) http.Handler) error {
+	err := chi.Walk(httpapi.NewRouter(f.Server.Server), func(method, pattern string, _ http.Handler, _ ...func(http.Handler) http.Handler) error {
 		if security := contract.Paths[pattern][strings.ToLower(method)].Security; security == nil || len(*security) > 0 {
 			routes = append(routes, authenticatedRoute{method, pattern})
 		}

@@ -3,6 +3,7 @@ package test
 import (
 	"context"
 	"math/rand/v2"
+	"runtime"
 	"strings"
 	"testing"
 	"time"
@@ -11,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 )
 
 const (
@@ -48,10 +50,38 @@ func (g textGenerator) createText(wordCount int) string {
 	return strings.Join(words, " ")
 }
 
-// seedConversations gives the user the heavy account's chats, and returns the id of the longest.
-func seedConversations(tb testing.TB, pool *pgxpool.Pool, userID uuid.UUID, generator textGenerator) uuid.UUID {
+// seedHistory gives the user conversationCount conversations, and messages, library items and ledger
+// rows in the heavy account's proportions. It returns the id of the longest conversation.
+func (f *fixture) seedHistory(userID uuid.UUID, conversationCount int) uuid.UUID {
+	longThreadID := seedConversations(f.t, f.Pool, userID, conversationCount)
+	f.execSQL(insertLibraryJobsSQL, userID, "image", "Mountains at dusk", "succeeded", conversationCount*4/10)
+	f.execSQL(`UPDATE media_jobs SET finished_at = created_at WHERE user_id = $1`, userID)
+	f.execSQL(`
+		INSERT INTO tool_runs (id, user_id, operation, model_id, input_text, status, output_text)
+		SELECT gen_random_uuid(), $1, 'summarize', 'model', 'input', 'done', repeat('A sentence. ', 200) FROM generate_series(1, $2)`,
+		userID, conversationCount/10)
+	f.execSQL(`
+		INSERT INTO credit_ledger (user_id, delta, reason, ref_id, feature, detail, created_at)
+		SELECT $1, 1 - number % 2 * 2, 'adjustment', '', '', '', now() FROM generate_series(1, $2) AS number`,
+		userID, conversationCount*10)
+	f.execSQL(`ANALYZE conversations, messages, media_jobs, tool_runs, credit_ledger`)
+	return longThreadID
+}
+
+func (f *fixture) buildSearchIndex() {
+	var indexers errgroup.Group
+	for range runtime.GOMAXPROCS(0) {
+		indexers.Go(func() error { return f.Chat.IndexConversations(f.t.Context()) })
+	}
+	require.NoError(f.t, indexers.Wait())
+	f.execSQL(`VACUUM ANALYZE conversations, conversation_ngrams`)
+}
+
+// seedConversations returns the id of the longest conversation.
+func seedConversations(tb testing.TB, pool *pgxpool.Pool, userID uuid.UUID, conversationCount int) uuid.UUID {
+	generator := newTextGenerator()
 	var conversations, messages [][]any
-	for index := range heavyConversationCount {
+	for index := range conversationCount {
 		length := heavyMessageCount / heavyConversationCount
 		if index == 0 {
 			length = longThreadLength

@@ -10,6 +10,7 @@ import (
 	"net/http"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -24,6 +25,8 @@ import (
 )
 
 const (
+	// gcPercent is below Go's 100, because streams hold little heap and collecting it is cheap.
+	gcPercent      = 50
 	metricsTimeout = 10 * time.Second
 	// workerDrainTimeout lets an image or audio call finish. A video is resumed by another worker.
 	workerDrainTimeout = 2 * time.Minute
@@ -31,6 +34,9 @@ const (
 
 func main() {
 	extract.ServeIfPDFProcess()
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(gcPercent)
+	}
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
 	if err := runCommand(os.Args[1:]); err != nil {
 		slog.Error("medley stopped", "error", err)

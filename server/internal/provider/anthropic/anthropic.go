@@ -21,13 +21,13 @@ var transientEventTypes = []string{"rate_limit_error", "api_error", "timeout_err
 
 // Adapter calls one provider.
 type Adapter struct {
-	client sdk.Client
+	messages sdk.MessageService
 }
 
 // NewAdapter returns an Adapter for the server at baseURL.
 func NewAdapter(baseURL, apiKey string, httpClient *http.Client) *Adapter {
-	return &Adapter{client: sdk.NewClient(
-		option.WithoutEnvironmentDefaults(),
+	// sdk.NewClient would read the environment, and link every other service of the SDK into the executable.
+	return &Adapter{messages: sdk.NewMessageService(
 		option.WithBaseURL(baseURL),
 		option.WithAPIKey(apiKey),
 		option.WithHTTPClient(httpClient),
@@ -40,7 +40,7 @@ func (a *Adapter) SupportsSearch() bool { return false }
 
 // StreamChat implements catalog.ChatAdapter.
 func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request catalog.ChatRequest, emit func(catalog.Delta)) (catalog.ChatResult, error) {
-	stream := a.client.Messages.NewStreaming(ctx, buildParams(model, request))
+	stream := a.messages.NewStreaming(ctx, buildParams(model, request))
 	defer stream.Close()
 
 	var result catalog.ChatResult

@@ -20,18 +20,21 @@ var quotaErrorCodes = []string{
 
 // Adapter calls one provider.
 type Adapter struct {
-	client sdk.Client
+	completions sdk.ChatCompletionService
+	images      sdk.ImageService
 }
 
 // NewAdapter returns an Adapter for the server at baseURL.
 func NewAdapter(baseURL, apiKey string, httpClient *http.Client) *Adapter {
-	// sdk.NewClient would add the OPENAI_* environment variables, which belong to one vendor.
-	return &Adapter{client: sdk.Client{Options: []option.RequestOption{
+	// sdk.NewClient would add the OPENAI_* environment variables, which belong to one vendor,
+	// and link every other service of the SDK into the executable.
+	options := []option.RequestOption{
 		option.WithBaseURL(baseURL),
 		option.WithAPIKey(apiKey),
 		option.WithHTTPClient(httpClient),
 		option.WithMaxRetries(0),
-	}}}
+	}
+	return &Adapter{completions: sdk.NewChatCompletionService(options...), images: sdk.NewImageService(options...)}
 }
 
 // convertError removes the provider's message from an SDK error and classifies the failure.

@@ -24,7 +24,7 @@ func (a *Adapter) SupportsSearch() bool { return true }
 // StreamChat implements catalog.ChatAdapter.
 func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request catalog.ChatRequest, emit func(catalog.Delta)) (catalog.ChatResult, error) {
 	var response *http.Response
-	err := a.client.Post(ctx, "chat/completions", buildChatParams(model, request), &response, option.WithJSONSet("stream", true))
+	_, err := a.completions.New(ctx, buildChatParams(model, request), option.WithJSONSet("stream", true), option.WithResponseBodyInto(&response))
 	if err != nil {
 		return catalog.ChatResult{}, convertError(err, response)
 	}

@@ -34,9 +34,8 @@ func (a *Adapter) GenerateImage(ctx context.Context, model catalog.Model, reques
 }
 
 func (a *Adapter) requestImage(ctx context.Context, model catalog.Model, request catalog.MediaRequest, requestOption option.RequestOption) (*sdk.ImagesResponse, error) {
-	images := sdk.NewImageService(a.client.Options...)
 	if source := request.Input; source != nil {
-		return images.Edit(ctx, sdk.ImageEditParams{
+		return a.images.Edit(ctx, sdk.ImageEditParams{
 			Model:        model.ProviderModel,
 			Prompt:       request.Prompt,
 			Image:        sdk.ImageEditParamsImageUnion{OfFile: sdk.File(bytes.NewReader(source.Content), source.FileName, source.ContentType)},
@@ -44,7 +43,7 @@ func (a *Adapter) requestImage(ctx context.Context, model catalog.Model, request
 			OutputFormat: sdk.ImageEditParamsOutputFormatJPEG,
 		}, requestOption)
 	}
-	return images.Generate(ctx, sdk.ImageGenerateParams{
+	return a.images.Generate(ctx, sdk.ImageGenerateParams{
 		Model:        model.ProviderModel,
 		Prompt:       request.Prompt,
 		Size:         sdk.ImageGenerateParamsSize(imageSizes[request.Size]),

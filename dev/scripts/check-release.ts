@@ -1,4 +1,4 @@
-// Exports the production bundles for Android and iOS, checks their content and reports their size.
+// Exports the production bundles for Android and iOS, and checks their content and size.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const PLATFORMS = ['android', 'ios'];
+const MAX_BUNDLE_BYTES = 8_000_000;
 
 function checkBundle(outputDirectory: string, platform: string) {
   const metadata = JSON.parse(readFileSync(join(outputDirectory, 'metadata.json'), 'utf8'));
@@ -14,6 +15,7 @@ function checkBundle(outputDirectory: string, platform: string) {
   const { size } = statSync(bundlePath);
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB from ${sources.length} modules`);
 
+  assert.ok(size < MAX_BUNDLE_BYTES, `the ${platform} bundle must be under ${MAX_BUNDLE_BYTES} bytes, got ${size}`);
   assert.ok(
     sources.some((source) => source.startsWith('/src/')),
     `the ${platform} source map lists no module under /src/`,

@@ -320,11 +320,11 @@ paths:
   /tools/runs/{id}/attachments:
     post:
       operationId: createToolAttachments
-      description: Stores the source and the result of a run as documents that a prompt can attach.
+      description: Stores the source and the result of a run as documents that a prompt can attach. It omits a source that would not fit the context of the run's model.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ToolAttachmentsRequest' } } } }
       responses:
-        '200': { description: The two documents., content: { application/json: { schema: { $ref: '#/components/schemas/ToolAttachments' } } } }
+        '200': { description: The documents., content: { application/json: { schema: { $ref: '#/components/schemas/ToolAttachments' } } } }
         default: { $ref: '#/components/responses/Error' }
   /photos/estimate:
     get:
@@ -915,8 +915,9 @@ components:
         resultText: { type: string, description: The result as the user reviewed it., x-oapi-codegen-extra-tags: { validate: 'required,max=2000000' } }
     ToolAttachments:
       type: object
-      required: [items]
+      required: [items, isSourceOmitted]
       properties:
+        isSourceOmitted: { type: boolean }
         items:
           type: array
           items: { $ref: '#/components/schemas/ToolAttachment' }

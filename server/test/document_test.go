@@ -48,6 +48,15 @@ func TestImportDocument_RefusesFileAbove20MB(t *testing.T) {
 	assert.Equal(t, api.APIError{Code: api.ErrorCodePayloadTooLarge, Message: "file must be at most 20 MB"}, failure)
 }
 
+func TestImportDocument_IsRateLimited(t *testing.T) {
+	guest := newFixture(t).createGuest()
+	for range 120 {
+		guest.importDocument([]byte("Text."))
+	}
+
+	assert.Equal(t, api.ErrorCodeRateLimited, guest.sendFile("/documents", "notes.txt", []byte("Text.")).getError().Code)
+}
+
 func TestImportDocument_RefusalCostsNothing(t *testing.T) {
 	guest := newFixture(t).createGuest()
 

@@ -165,3 +165,17 @@ func TestCreateToolAttachments_CarriesSourceAndResultIntoChat(t *testing.T) {
 
 	assert.Regexp(t, `(?s)The source\..*The result\.`, f.getLastProviderRequest().GetPrompt().Text)
 }
+
+func TestCreateToolAttachments_OmitsSourceAboveContextOfModel(t *testing.T) {
+	f := newFixture(t)
+	guest := f.createGuest()
+	guest.setBalance(1000)
+	run := guest.completeTool(createToolRequest(api.ToolOperationSummarize, strings.Repeat("The tenant gives notice.\n\n", 6000)))
+
+	attachments := decodeBody[api.ToolAttachments](guest.send("POST", getToolRunPath(run.ID)+"/attachments",
+		api.ToolAttachmentsRequest{SourceName: "Source", ResultName: "Result", ResultText: "The result."}))
+
+	assert.True(t, attachments.IsSourceOmitted)
+	require.Len(t, attachments.Items, 1)
+	assert.Equal(t, "Result", attachments.Items[0].FileName)
+}

@@ -19,8 +19,6 @@ import (
 	"medley/server/internal/catalog"
 	"medley/server/internal/completion"
 	"medley/server/internal/credit"
-	"medley/server/internal/document"
-	"medley/server/internal/postgres"
 )
 
 // Dependencies are what a Service needs.
@@ -78,27 +76,4 @@ func (s *Service) DeleteRun(ctx context.Context, userID, id uuid.UUID) error {
 		return fmt.Errorf("delete tool run: %w", err)
 	}
 	return nil
-}
-
-// CreateAttachments stores the source and the result of a run as documents that a prompt can attach.
-func (s *Service) CreateAttachments(ctx context.Context, userID, id uuid.UUID, request api.ToolAttachmentsRequest) (api.ToolAttachments, error) {
-	inputText, err := postgres.QueryOne(ctx, s.Pool, pgx.RowTo[string], `SELECT input_text FROM tool_runs WHERE id = $1 AND user_id = $2`, id, userID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return api.ToolAttachments{}, apperror.NewNotFound("tool run", id)
-	}
-	if err != nil {
-		return api.ToolAttachments{}, fmt.Errorf("read input_text: %w", err)
-	}
-	var attachments api.ToolAttachments
-	for _, attached := range []document.Document{
-		{ID: uuid.New(), Format: api.DocumentFormatTxt, FileName: request.SourceName, Text: inputText},
-		{ID: uuid.New(), Format: api.DocumentFormatTxt, FileName: request.ResultName, Text: request.ResultText},
-	} {
-		if err := document.InsertDocument(ctx, s.Pool, userID, attached); err != nil {
-			return api.ToolAttachments{}, err
-		}
-		attachments.Items = append(attachments.Items,
-			api.ToolAttachment{ID: attached.ID, FileName: attached.FileName, ByteCount: len(attached.Text)})
-	}
-	return attachments, nil
 }

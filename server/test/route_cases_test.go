@@ -180,7 +180,11 @@ func (s routeSample) getLastReply() api.Message {
 }
 
 func (s routeSample) createToolRun() uuid.UUID {
-	return s.user.completeTool(createToolRequest(api.ToolOperationRewrite, "Notes")).ID
+	id := uuid.New()
+	s.execSQL(`
+		INSERT INTO tool_runs (id, user_id, operation, model_id, input_text, status, output_text)
+		VALUES ($1, $2, 'rewrite', 'swift', $3, 'done', $3)`, id, s.user.user.ID, createToolParagraphs(10))
+	return id
 }
 
 func (s routeSample) createAnalysis() uuid.UUID {

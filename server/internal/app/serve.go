@@ -21,6 +21,9 @@ const (
 // Serve serves handler until ctx ends. It then stops accepting requests, and returns once the
 // running ones and the work that outlives them have finished.
 func (a *App) Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
+	if err := a.checkSchema(context.WithoutCancel(ctx)); err != nil {
+		return err
+	}
 	backgroundCtx, stopBackground := context.WithCancel(context.WithoutCancel(ctx))
 	defer stopBackground()
 	go a.Chat.RunCheckpoints(backgroundCtx)

@@ -43,3 +43,12 @@ func TestParse_RefusesShortSecretWithoutPrintingIt(t *testing.T) {
 
 	assert.EqualError(t, err, "SECRET_KEY violates the rule min=32")
 }
+
+func TestParse_RefusesS3EndpointWithoutScheme(t *testing.T) {
+	variables := createRequiredVariables()
+	variables["S3_ENDPOINT"] = "127.0.0.1:8333"
+
+	_, err := Parse(variables)
+
+	assert.EqualError(t, err, "S3_ENDPOINT violates the rule http_url")
+}

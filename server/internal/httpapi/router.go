@@ -91,7 +91,9 @@ func NewRouter(server *Server) chi.Router {
 func (s *Server) GetHealth(w http.ResponseWriter, r *http.Request) {
 	if err := s.Pool.Ping(r.Context()); err != nil {
 		WriteError(w, r, apperror.New(api.ErrorCodeUnavailable, "PostgreSQL is unreachable"))
+		return
 	}
+	w.WriteHeader(http.StatusOK)
 }
 
 // ListModels implements api.ServerInterface.

@@ -20,7 +20,7 @@ import (
 
 // Config names the bucket and its credentials.
 type Config struct {
-	Endpoint        string `env:"S3_ENDPOINT,notEmpty"`
+	Endpoint        string `env:"S3_ENDPOINT,notEmpty" validate:"http_url"`
 	Region          string `env:"S3_REGION" envDefault:"us-east-1"`
 	Bucket          string `env:"S3_BUCKET,notEmpty"`
 	AccessKeyID     string `env:"S3_ACCESS_KEY_ID,notEmpty"`

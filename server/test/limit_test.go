@@ -93,6 +93,17 @@ func TestUploadConcurrency_Refuses65thFileOfProcess(t *testing.T) {
 	assert.Equal(t, http.StatusTooManyRequests, f.createGuest().sendHeaderOnly("/uploads", 1<<20))
 }
 
+func TestUploadRate_Allows300AnHour(t *testing.T) {
+	guest := newFixture(t).createGuest()
+	isLimited := func() bool { return guest.send("POST", "/uploads", nil).status == http.StatusTooManyRequests }
+	for range 300 {
+		require.False(t, isLimited())
+	}
+
+	// The limit regains one request every 12 s, so the loop may have earned a few.
+	assert.Eventually(t, isLimited, waitTimeout, waitInterval)
+}
+
 func TestSignIn_RevokesLeastRecentlyUsedOf50Sessions(t *testing.T) {
 	f := newFixture(t)
 	oldestDevice := f.signIn(testEmail)

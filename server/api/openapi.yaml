@@ -661,6 +661,7 @@ components:
         reservedInputTokens: { type: integer }
         costPerJob: { type: integer }
         costPeriodSeconds: { type: integer, description: 'When set, costPerJob is charged for each started period of this length.' }
+        maxPromptLength: { type: integer, description: 'The most characters of a prompt, if the model accepts fewer than the API.' }
         maxSampleSeconds: { type: integer, description: How much of the start of a sample a music model uses. }
     ModelList:
       type: object

@@ -145,6 +145,7 @@ func (c *Catalog) ListModels() []api.ModelInfo {
 			ReservedInputTokens: model.ReservedInputTokens,
 			CostPerJob:          model.CostPerJob,
 			CostPeriodSeconds:   model.CostPeriodSeconds,
+			MaxPromptLength:     model.getMaxPromptLength(),
 			MaxSampleSeconds:    model.getMaxSampleSeconds(),
 		}
 	}

@@ -75,11 +75,8 @@ func (m Model) CalculateJobCost(durationSeconds int) int {
 
 // CheckPromptLength returns character_limit_exceeded if the provider would reject prompt for its length.
 func (m Model) CheckPromptLength(prompt string) error {
-	if m.Kind != api.ModelKindSfx {
-		return nil
-	}
-	maxLength := m.Adapter.(SoundEffectAdapter).GetMaxSoundEffectPromptLength()
-	if length := utf8.RuneCountInString(prompt); length > maxLength {
+	maxLength := m.getMaxPromptLength()
+	if length := utf8.RuneCountInString(prompt); maxLength > 0 && length > maxLength {
 		return apperror.New(api.ErrorCodeCharacterLimitExceeded, "prompt must have at most %d characters for model %q, got %d", maxLength, m.ID, length)
 	}
 	return nil
@@ -91,6 +88,14 @@ func (m Model) GetJobTimeout() time.Duration {
 		return defaultJobTimeout
 	}
 	return time.Duration(m.JobTimeoutSeconds) * time.Second
+}
+
+// getMaxPromptLength returns 0 if the provider accepts every prompt that the API does.
+func (m Model) getMaxPromptLength() int {
+	if m.Kind != api.ModelKindSfx {
+		return 0
+	}
+	return m.Adapter.(SoundEffectAdapter).GetMaxSoundEffectPromptLength()
 }
 
 func (m Model) getMaxSampleSeconds() int {

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"math"
 	"slices"
 	"strings"
 
@@ -14,19 +15,14 @@ import (
 
 // ExportConversation returns the selected branch as a Markdown document.
 func (s *Service) ExportConversation(ctx context.Context, userID, id uuid.UUID) (api.ConversationExport, error) {
-	page, err := s.ListMessages(ctx, userID, id, "")
-	messages := page.Items
-	for err == nil && page.NextCursor != "" {
-		page, err = s.ListMessages(ctx, userID, id, page.NextCursor)
-		messages = append(messages, page.Items...)
-	}
+	page, err := s.readBranch(ctx, userID, id, "", math.MaxInt32)
 	if err != nil {
 		return api.ConversationExport{}, err
 	}
 
 	var markdown strings.Builder
 	fmt.Fprintf(&markdown, "# %s\n", cmp.Or(page.Conversation.Title, "Medley"))
-	for _, message := range slices.Backward(messages) {
+	for _, message := range slices.Backward(page.Items) {
 		if message.Status != api.MessageStatusFailed {
 			s.writeMessage(&markdown, message)
 		}

@@ -50,9 +50,12 @@ func (s *Service) FollowRun(ctx context.Context, userID, id uuid.UUID, emit sse.
 // CancelRun ends a run, keeping and charging its completed chunks, and returns it once that is stored.
 // It does nothing to a run that has already ended.
 func (s *Service) CancelRun(ctx context.Context, userID, id uuid.UUID) (api.ToolRun, error) {
-	_, err := s.Pool.Exec(ctx, `UPDATE tool_runs SET is_cancel_requested = true WHERE id = $1 AND user_id = $2 AND status = 'running'`, id, userID)
+	result, err := s.Pool.Exec(ctx, `UPDATE tool_runs SET is_cancel_requested = true WHERE id = $1 AND user_id = $2 AND status = 'running'`, id, userID)
 	if err != nil {
 		return api.ToolRun{}, fmt.Errorf("request cancel: %w", err)
+	}
+	if active := s.findActiveRun(id); result.RowsAffected() > 0 && active.cancel != nil {
+		active.cancel(errCancelled)
 	}
 	waitCtx, cancel := context.WithTimeout(ctx, cancelTimeout)
 	defer cancel()
@@ -71,6 +74,7 @@ func (s *Service) CancelRun(ctx context.Context, userID, id uuid.UUID) (api.Tool
 func (s *Service) waitForEnding(ctx context.Context, userID, id uuid.UUID, onProgress func(api.ToolProgress) error) (api.ToolRun, error) {
 	var previous api.ToolRun
 	for {
+		active := s.findActiveRun(id)
 		run, err := s.GetRun(ctx, userID, id)
 		if err != nil {
 			return previous, err
@@ -86,6 +90,7 @@ func (s *Service) waitForEnding(ctx context.Context, userID, id uuid.UUID, onPro
 		previous = run
 		select {
 		case <-time.After(pollInterval):
+		case <-active.finished:
 		case <-ctx.Done():
 			return run, ctx.Err()
 		}

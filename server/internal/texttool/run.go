@@ -30,14 +30,30 @@ var (
 	errRunTimeout = apperror.New(api.ErrorCodeProviderTimeout, "tool run exceeded %s", runTimeout)
 )
 
-// executeRun computes the output while it sends heartbeats, then stores and charges it.
-func (s *Service) executeRun(userID uuid.UUID, run *execution) {
-	timeoutCtx, cancelTimeout := context.WithTimeoutCause(context.Background(), runTimeout, errRunTimeout)
-	defer cancelTimeout()
-	ctx, cancel := context.WithCancelCause(timeoutCtx)
-	defer cancel(nil)
-	s.runs.Go(func() { s.sendHeartbeats(ctx, run, cancel) })
+// startRun executes run in the background, and sends its heartbeats meanwhile.
+func (s *Service) startRun(userID uuid.UUID, run *execution) {
+	ctx, cancel := context.WithCancelCause(context.Background())
+	active := activeRun{cancel: cancel, finished: make(chan struct{})}
+	s.mutex.Lock()
+	s.activeRuns[run.ID] = active
+	s.mutex.Unlock()
 
+	s.runs.Go(func() { s.sendHeartbeats(ctx, run, cancel) })
+	s.runs.Go(func() {
+		defer cancel(nil)
+		s.executeRun(ctx, userID, run)
+
+		s.mutex.Lock()
+		delete(s.activeRuns, run.ID)
+		s.mutex.Unlock()
+		close(active.finished)
+	})
+}
+
+// executeRun computes the output, then stores and charges it.
+func (s *Service) executeRun(ctx context.Context, userID uuid.UUID, run *execution) {
+	ctx, cancel := context.WithTimeoutCause(ctx, runTimeout, errRunTimeout)
+	defer cancel()
 	result, err := run.computeOutput(ctx)
 	ending, charge := buildEnding(run, result, err)
 

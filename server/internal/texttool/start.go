@@ -35,7 +35,7 @@ func (s *Service) RunTool(ctx context.Context, userID uuid.UUID, request api.Too
 		return err
 	}
 	if isNew {
-		s.runs.Go(func() { s.executeRun(userID, newExecution(planned, s.Completions)) })
+		s.startRun(userID, newExecution(planned, s.Completions))
 	}
 	return s.FollowRun(ctx, userID, request.ID, emit)
 }

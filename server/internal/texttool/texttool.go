@@ -33,17 +33,32 @@ type Dependencies struct {
 type Service struct {
 	Dependencies
 
-	runs sync.WaitGroup
+	mutex      sync.Mutex
+	activeRuns map[uuid.UUID]activeRun
+	runs       sync.WaitGroup
+}
+
+// activeRun lets this process cancel or follow its own run without waiting for a heartbeat or poll.
+type activeRun struct {
+	cancel   context.CancelCauseFunc
+	finished chan struct{}
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies}
+	return &Service{Dependencies: dependencies, activeRuns: make(map[uuid.UUID]activeRun)}
 }
 
 // WaitForRuns returns once every run of this process is stored.
 func (s *Service) WaitForRuns() {
 	s.runs.Wait()
+}
+
+// findActiveRun returns the zero activeRun unless this process executes the run with id.
+func (s *Service) findActiveRun(id uuid.UUID) activeRun {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return s.activeRuns[id]
 }
 
 // GetRun returns the user's run with id.

@@ -1,5 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 import { createConversationsQuery } from '@/state/chat/queries';
 
@@ -138,6 +139,17 @@ it('restores the earlier draft when Android’s back button cancels an edit', as
   act(() => void handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }));
 
   expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue('Draft');
+});
+
+it('stores the draft at once when the app goes to the background', async () => {
+  const addListener = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove: jest.fn() });
+  addListener.mockClear();
+  await renderThread();
+  typePrompt('Half a thought');
+
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('background')));
+
+  expect(await AsyncStorage.getItem('persist:state')).toContain('Half a thought');
 });
 
 describe('models', () => {

@@ -1,5 +1,6 @@
 import type { Query } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import { AppState, type NativeEventSubscription } from 'react-native';
 import { persistStore } from 'redux-persist';
 
 import { connectApi } from '@/services/api/connection';
@@ -45,12 +46,21 @@ export function createRuntime(services: Services): Runtime {
     },
   };
   let stopPersisting: (() => void) | undefined;
+  let appStateSubscription: NativeEventSubscription | undefined;
+
+  function restoreStore(): Promise<void> {
+    return new Promise((resolve) => {
+      const persistor = persistStore(store, null, resolve);
+      // redux-persist writes on a timer, which does not fire once the app is suspended.
+      appStateSubscription = AppState.addEventListener('change', () => void persistor.flush());
+    });
+  }
 
   async function restoreState() {
     // An unreadable cache or keychain entry starts the app without it.
     await Promise.allSettled([
       store.dispatch(restoreSession()),
-      new Promise<void>((resolve) => persistStore(store, null, resolve)),
+      restoreStore(),
       persistQueryClientRestore(persistence),
     ]);
     if (!store.getState().session.credentials) {
@@ -65,6 +75,7 @@ export function createRuntime(services: Services): Runtime {
 
   function stop() {
     connectivity.stop();
+    appStateSubscription?.remove();
     stopPersisting?.();
   }
 

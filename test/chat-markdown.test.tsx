@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { Markdown } from '@/components/markdown/Markdown';
@@ -46,6 +46,17 @@ it('aligns a table cell as its column', () => {
   renderMarkdown('| Item | Price |\n| - | -: |\n| Tea | 3 |');
 
   expect(screen.getByText('3').parent?.parent).toHaveStyle({ textAlign: 'right' });
+});
+
+it.each([
+  [100, 1],
+  [600, 0],
+])('at a width of %i, shows %i hints that a table scrolls', async (width, expectedCount) => {
+  renderMarkdown('| Option | Typical price |\n| - | - |\n| Train | 60 |');
+
+  await act(async () => fireEvent(screen.getByTestId('table-frame'), 'layout', { nativeEvent: { layout: { width } } }));
+
+  expect(screen.queryAllByTestId('table-scroll-hint')).toHaveLength(expectedCount);
 });
 
 it.each(['***both***', '**bold *both***', '*italic **both***', '# Title *both*'])(

@@ -44,6 +44,23 @@ test('thread', async ({ page, guest }) => {
   await captureScreen(page, 'chat/model-picker');
 });
 
+test('menus', async ({ page, guest }) => {
+  await openThread(page, await guest.completeChat('A dinner recipe'));
+  await pressButton(page, 'Chat options');
+  await pressButton(page, 'Instructions for this chat');
+  await captureScreen(page, 'chat/instructions');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Report');
+  await captureScreen(page, 'chat/report');
+  await pressButton(page, 'Not true');
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Select text');
+  await captureScreen(page, 'chat/select-text');
+});
+
 test('rich replies', async ({ page, guest }) => {
   await openThread(page, await guest.completeChat('Area of a circle'));
   await sendPrompt(page, 'Compare train, plane and car');

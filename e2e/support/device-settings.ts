@@ -8,9 +8,38 @@ export async function setDeviceLanguage(page: Page, languageTag: string) {
   }, languageTag);
 }
 
+interface Hook {
+  next?: Hook | null;
+  memoizedState?: { fontScale?: number } | null;
+  queue?: { dispatch?: (update: (state: object) => object) => void } | null;
+}
+
 interface Fiber {
   return: Fiber | null;
+  child: Fiber | null;
+  sibling: Fiber | null;
+  stateNode: { current: Fiber };
+  memoizedState: Hook | null;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+/** Changes the fontScale in the state of each mounted useWindowDimensions, which react-native-web fixes at 1. */
+async function setWindowFontScale(page: Page, fontScale: number) {
+  await page.evaluate(async (scale) => {
+    const rootEntry = Object.entries(document.getElementById('root')!).find(([key]) =>
+      key.startsWith('__reactContainer$'),
+    );
+    const fibers: (Fiber | null)[] = [(rootEntry![1] as Fiber).stateNode.current];
+    for (const fiber of fibers) {
+      if (!fiber) continue;
+      fibers.push(fiber.child, fiber.sibling);
+      for (let hook: Hook['next'] = fiber.memoizedState; hook; hook = hook.next) {
+        const currentScale = hook.memoizedState?.fontScale;
+        if (currentScale && currentScale !== scale) hook.queue?.dispatch?.((state) => ({ ...state, fontScale: scale }));
+      }
+    }
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  }, fontScale);
 }
 
 /**
@@ -18,6 +47,7 @@ interface Fiber {
  * allowFontScaling and maxFontSizeMultiplier. A fontScale of 1 restores the sizes.
  */
 export async function setFontScale(page: Page, fontScale: number) {
+  await setWindowFontScale(page, fontScale);
   await page.evaluate((scale) => {
     const getScale = (element: Element) => {
       const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));

@@ -77,16 +77,14 @@ function ModelRow({ model, isSelected, onPress }: { model: ModelInfo; isSelected
     <Card role="radio" aria-checked={isSelected} isSelected={isSelected} onPress={onPress} style={styles.row}>
       <ModelAvatar avatar={model.avatar} size={40} />
       <View style={styles.text}>
-        <View style={styles.name}>
-          <AppText variant="bodyStrong">{model.displayName}</AppText>
-          {model.supportsVision && <Tag label={t('common.models.vision')} />}
-          {model.kind === 'search' && <Tag label={t('common.models.filters.search')} />}
-          {model.supportsReasoning && <Tag label={t('common.models.reasoning')} />}
-          {isLocked && (
-            <View style={styles.lock}>
-              <Tag label={t('common.plans.plus')} icon="lock-outline" isAccented />
-            </View>
-          )}
+        <View style={styles.titleLine}>
+          <View style={styles.name}>
+            <AppText variant="bodyStrong">{model.displayName}</AppText>
+            {model.supportsVision && <Tag label={t('common.models.vision')} />}
+            {model.kind === 'search' && <Tag label={t('common.models.filters.search')} />}
+            {model.supportsReasoning && <Tag label={t('common.models.reasoning')} />}
+          </View>
+          {isLocked && <Tag label={t('common.plans.plus')} icon="lock-outline" isAccented />}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="onSurfaceVariant">
@@ -105,6 +103,6 @@ function ModelRow({ model, isSelected, onPress }: { model: ModelInfo; isSelected
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   text: { flex: 1 },
-  name: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: 6, rowGap: spacing.xxs },
-  lock: { marginLeft: 'auto' },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: 6, rowGap: spacing.xxs },
 });

@@ -35,6 +35,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: `${colors.primary}55`,
     backgroundColor: colors.primaryContainer,
   },
   text: { flex: 1 },

@@ -75,6 +75,7 @@ export function PairWatchScreen() {
                   autoComplete="off"
                   autoCorrect={false}
                   enterKeyHint="done"
+                  maxFontSizeMultiplier={1.3}
                   style={styles.code}
                 />
               )}

@@ -13,9 +13,11 @@ export function convertToPlainText(markdown: string): string {
   return joinBlocks(lexMarkdown(markdown)).trim();
 }
 
-/** Returns a cut-off piece of Markdown as one line of plain text. */
+/** Returns a cut-off piece of Markdown as one line of plain text, with a dot after each heading. */
 export function convertToPreview(excerpt: string): string {
-  return convertToPlainText(closeInlineMarkup(excerpt)).replace(/\s+/g, ' ');
+  const tokens = lexMarkdown(closeInlineMarkup(excerpt));
+  const line = tokens.map((token) => convertToken(token) + (token.type === 'heading' ? ' ·' : '')).join(' ');
+  return line.replace(/\s+/g, ' ').trim().replace(/ ·$/, '');
 }
 
 function joinBlocks(tokens: Token[], separator = '\n\n'): string {

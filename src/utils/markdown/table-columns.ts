@@ -2,9 +2,13 @@ import type { MarkedToken } from 'marked';
 
 import { joinInline, lexMarkdown } from './plain-text';
 
-/** A generous average width of Inter's characters. CJK characters and emoji take about two of them. */
-const CHARACTER_WIDTH_EM = 0.62;
-const WIDE_CHARACTER = /[\u2E80-\u{10FFFF}]/gu;
+/** Approximate widths in Inter Bold: CJK and emoji, then broad letters, then narrow characters. */
+const CHARACTER_WIDTHS_EM = [
+  { pattern: /[\u2E80-\u{10FFFF}]/u, widthEm: 1.2 },
+  { pattern: /[\p{Lu}mw%@]/u, widthEm: 0.9 },
+  { pattern: /[ fijlrt.,:]/, widthEm: 0.36 },
+];
+const DEFAULT_CHARACTER_WIDTH_EM = 0.66;
 
 export interface TableColumn {
   align: 'left' | 'center' | 'right' | null;
@@ -19,7 +23,12 @@ export function listTableColumns(source: string): TableColumn[] {
   return token.align.map((align, index) => {
     const cells = [token.header, ...token.rows].map((row) => row[index]?.tokens ?? []);
     const lines = cells.flatMap((tokens) => joinInline(tokens).split('\n'));
-    const maxLength = Math.max(...lines.map((line) => line.replace(WIDE_CHARACTER, '__').length));
-    return { align, widthEm: maxLength * CHARACTER_WIDTH_EM };
+    return { align, widthEm: Math.max(...lines.map(estimateWidthEm)) };
   });
+}
+
+function estimateWidthEm(line: string): number {
+  const getWidthEm = (character: string) =>
+    CHARACTER_WIDTHS_EM.find(({ pattern }) => pattern.test(character))?.widthEm ?? DEFAULT_CHARACTER_WIDTH_EM;
+  return Array.from(line).reduce((total, character) => total + getWidthEm(character), 0);
 }

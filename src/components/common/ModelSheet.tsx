@@ -77,11 +77,14 @@ function ModelRow({ model, isSelected, onPress }: { model: ModelInfo; isSelected
     <Card role="radio" aria-checked={isSelected} isSelected={isSelected} onPress={onPress} style={styles.row}>
       <ModelAvatar avatar={model.avatar} size={40} />
       <View style={styles.text}>
-        <View style={styles.name}>
-          <AppText variant="bodyStrong">{model.displayName}</AppText>
-          {model.supportsVision && <Tag label={t('common.models.vision')} />}
-          {model.kind === 'search' && <Tag label={t('common.models.filters.search')} />}
-          {model.supportsReasoning && <Tag label={t('common.models.reasoning')} />}
+        <View style={styles.titleLine}>
+          <View style={styles.name}>
+            <AppText variant="bodyStrong">{model.displayName}</AppText>
+            {model.supportsVision && <Tag label={t('common.models.vision')} />}
+            {model.kind === 'search' && <Tag label={t('common.models.filters.search')} />}
+            {model.supportsReasoning && <Tag label={t('common.models.reasoning')} />}
+          </View>
+          {isLocked && <Tag label={t('common.plans.plus')} icon="lock-outline" isAccented />}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="onSurfaceVariant">
@@ -92,7 +95,6 @@ function ModelRow({ model, isSelected, onPress }: { model: ModelInfo; isSelected
           {t('common.models.price', { count: model.costPer1kTokens ?? 0 })}
         </AppText>
       </View>
-      {isLocked && <Tag label={t('common.plans.plus')} icon="lock-outline" isAccented />}
       {isSelected && !isLocked && <Icon name="check-circle" color="primary" />}
     </Card>
   );
@@ -101,5 +103,6 @@ function ModelRow({ model, isSelected, onPress }: { model: ModelInfo; isSelected
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   text: { flex: 1 },
-  name: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: 6 },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: 6, rowGap: spacing.xxs },
 });

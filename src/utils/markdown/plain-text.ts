@@ -13,16 +13,18 @@ export function convertToPlainText(markdown: string): string {
   return joinBlocks(lexMarkdown(markdown)).trim();
 }
 
-/** Returns a cut-off piece of Markdown as one line of plain text. */
+/** Returns a cut-off piece of Markdown as one line of plain text, with a dot after each heading. */
 export function convertToPreview(excerpt: string): string {
-  return convertToPlainText(closeInlineMarkup(excerpt)).replace(/\s+/g, ' ');
+  const tokens = lexMarkdown(closeInlineMarkup(excerpt));
+  const line = tokens.map((token) => convertToken(token) + (token.type === 'heading' ? ' ·' : '')).join(' ');
+  return line.replace(/\s+/g, ' ').trim().replace(/ ·$/, '');
 }
 
 function joinBlocks(tokens: Token[], separator = '\n\n'): string {
   return tokens.map(convertToken).filter(Boolean).join(separator);
 }
 
-function joinInline(tokens: Token[]): string {
+export function joinInline(tokens: Token[]): string {
   return tokens.map(convertToken).join('');
 }
 
@@ -45,6 +47,7 @@ function convertToken(genericToken: Token): string {
     case 'html': {
       const embed = parseEmbed(token.raw);
       if (embed.kind === 'math') return embed.tex;
+      if (embed.kind === 'footnote') return embed.mark;
       return embed.kind === 'lineBreak' ? '\n' : token.raw;
     }
     case 'br':

@@ -320,11 +320,11 @@ paths:
   /tools/runs/{id}/attachments:
     post:
       operationId: createToolAttachments
-      description: Stores the source and the result of a run as documents that a prompt can attach.
+      description: Stores the source and the result of a run as documents that a prompt can attach. It omits a source that would not fit the context of the run's model.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ToolAttachmentsRequest' } } } }
       responses:
-        '200': { description: The two documents., content: { application/json: { schema: { $ref: '#/components/schemas/ToolAttachments' } } } }
+        '200': { description: The documents., content: { application/json: { schema: { $ref: '#/components/schemas/ToolAttachments' } } } }
         default: { $ref: '#/components/responses/Error' }
   /photos/estimate:
     get:
@@ -661,6 +661,7 @@ components:
         reservedInputTokens: { type: integer }
         costPerJob: { type: integer }
         costPeriodSeconds: { type: integer, description: 'When set, costPerJob is charged for each started period of this length.' }
+        maxPromptLength: { type: integer, description: 'The most characters of a prompt, if the model accepts fewer than the API.' }
         maxSampleSeconds: { type: integer, description: How much of the start of a sample a music model uses. }
     ModelList:
       type: object
@@ -915,8 +916,9 @@ components:
         resultText: { type: string, description: The result as the user reviewed it., x-oapi-codegen-extra-tags: { validate: 'required,max=2000000' } }
     ToolAttachments:
       type: object
-      required: [items]
+      required: [items, isSourceOmitted]
       properties:
+        isSourceOmitted: { type: boolean }
         items:
           type: array
           items: { $ref: '#/components/schemas/ToolAttachment' }

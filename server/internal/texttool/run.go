@@ -23,8 +23,6 @@ const (
 	heartbeatInterval = 400 * time.Millisecond
 	// heartbeatTimeout is how long a run may lack a heartbeat before it counts as abandoned.
 	heartbeatTimeout = 30 * time.Second
-	storeTimeout     = 20 * time.Second
-	storeRetryDelay  = 250 * time.Millisecond
 )
 
 var (
@@ -32,28 +30,35 @@ var (
 	errRunTimeout = apperror.New(api.ErrorCodeProviderTimeout, "tool run exceeded %s", runTimeout)
 )
 
-// executeRun computes the output while it sends heartbeats, then stores and charges it.
-func (s *Service) executeRun(userID uuid.UUID, run *execution) {
-	timeoutCtx, cancelTimeout := context.WithTimeoutCause(context.Background(), runTimeout, errRunTimeout)
-	defer cancelTimeout()
-	ctx, cancel := context.WithCancelCause(timeoutCtx)
-	defer cancel(nil)
-	s.runs.Go(func() { s.sendHeartbeats(ctx, run, cancel) })
+// startRun executes run in the background, and sends its heartbeats meanwhile.
+func (s *Service) startRun(userID uuid.UUID, run *execution) {
+	ctx, cancel := context.WithCancelCause(context.Background())
+	active := activeRun{cancel: cancel, finished: make(chan struct{})}
+	s.mutex.Lock()
+	s.activeRuns[run.ID] = active
+	s.mutex.Unlock()
 
+	s.runs.Go(func() { s.sendHeartbeats(ctx, run, cancel) })
+	s.runs.Go(func() {
+		defer cancel(nil)
+		s.executeRun(ctx, userID, run)
+
+		s.mutex.Lock()
+		delete(s.activeRuns, run.ID)
+		s.mutex.Unlock()
+		close(active.finished)
+	})
+}
+
+// executeRun computes the output, then stores and charges it.
+func (s *Service) executeRun(ctx context.Context, userID uuid.UUID, run *execution) {
+	ctx, cancel := context.WithTimeoutCause(ctx, runTimeout, errRunTimeout)
+	defer cancel()
 	result, err := run.computeOutput(ctx)
 	ending, charge := buildEnding(run, result, err)
 
-	// Retrying outlasts a database restart, so that a finished run is not lost to it.
-	storeCtx, cancelStore := context.WithTimeout(context.Background(), storeTimeout)
-	defer cancelStore()
-	for storeCtx.Err() == nil {
-		err := s.endRun(storeCtx, userID, ending, charge)
-		if _, isFinal := errors.AsType[*apperror.Error](err); err == nil || isFinal {
-			return
-		}
-		slog.Warn("tool run not stored", "runId", run.ID, "error", err)
-		time.Sleep(storeRetryDelay)
-	}
+	// After a failure, FailAbandonedRuns ends the run.
+	_ = postgres.StoreWithRetry(run.ID, func(ctx context.Context) error { return s.endRun(ctx, userID, ending, charge) })
 }
 
 // sendHeartbeats saves the progress until ctx ends. It cancels a run that was asked to stop, or

@@ -19,8 +19,6 @@ import (
 	"medley/server/internal/catalog"
 	"medley/server/internal/completion"
 	"medley/server/internal/credit"
-	"medley/server/internal/document"
-	"medley/server/internal/postgres"
 )
 
 // Dependencies are what a Service needs.
@@ -35,17 +33,32 @@ type Dependencies struct {
 type Service struct {
 	Dependencies
 
-	runs sync.WaitGroup
+	mutex      sync.Mutex
+	activeRuns map[uuid.UUID]activeRun
+	runs       sync.WaitGroup
+}
+
+// activeRun lets this process cancel or follow its own run without waiting for a heartbeat or poll.
+type activeRun struct {
+	cancel   context.CancelCauseFunc
+	finished chan struct{}
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies}
+	return &Service{Dependencies: dependencies, activeRuns: make(map[uuid.UUID]activeRun)}
 }
 
 // WaitForRuns returns once every run of this process is stored.
 func (s *Service) WaitForRuns() {
 	s.runs.Wait()
+}
+
+// findActiveRun returns the zero activeRun unless this process executes the run with id.
+func (s *Service) findActiveRun(id uuid.UUID) activeRun {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return s.activeRuns[id]
 }
 
 // GetRun returns the user's run with id.
@@ -78,27 +91,4 @@ func (s *Service) DeleteRun(ctx context.Context, userID, id uuid.UUID) error {
 		return fmt.Errorf("delete tool run: %w", err)
 	}
 	return nil
-}
-
-// CreateAttachments stores the source and the result of a run as documents that a prompt can attach.
-func (s *Service) CreateAttachments(ctx context.Context, userID, id uuid.UUID, request api.ToolAttachmentsRequest) (api.ToolAttachments, error) {
-	inputText, err := postgres.QueryOne(ctx, s.Pool, pgx.RowTo[string], `SELECT input_text FROM tool_runs WHERE id = $1 AND user_id = $2`, id, userID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return api.ToolAttachments{}, apperror.NewNotFound("tool run", id)
-	}
-	if err != nil {
-		return api.ToolAttachments{}, fmt.Errorf("read input_text: %w", err)
-	}
-	var attachments api.ToolAttachments
-	for _, attached := range []document.Document{
-		{ID: uuid.New(), Format: api.DocumentFormatTxt, FileName: request.SourceName, Text: inputText},
-		{ID: uuid.New(), Format: api.DocumentFormatTxt, FileName: request.ResultName, Text: request.ResultText},
-	} {
-		if err := document.InsertDocument(ctx, s.Pool, userID, attached); err != nil {
-			return api.ToolAttachments{}, err
-		}
-		attachments.Items = append(attachments.Items,
-			api.ToolAttachment{ID: attached.ID, FileName: attached.FileName, ByteCount: len(attached.Text)})
-	}
-	return attachments, nil
 }

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 
 	sdk "github.com/anthropics/anthropic-sdk-go/v2"
 	"github.com/anthropics/anthropic-sdk-go/v2/option"
@@ -15,15 +16,18 @@ import (
 	"medley/server/internal/catalog"
 )
 
+// transientEventTypes are the types of an error event that stand for HTTP 429 and 5xx.
+var transientEventTypes = []string{"rate_limit_error", "api_error", "timeout_error", "overloaded_error"}
+
 // Adapter calls one provider.
 type Adapter struct {
-	client sdk.Client
+	messages sdk.MessageService
 }
 
 // NewAdapter returns an Adapter for the server at baseURL.
 func NewAdapter(baseURL, apiKey string, httpClient *http.Client) *Adapter {
-	return &Adapter{client: sdk.NewClient(
-		option.WithoutEnvironmentDefaults(),
+	// sdk.NewClient would read the environment, and link every other service of the SDK into the executable.
+	return &Adapter{messages: sdk.NewMessageService(
 		option.WithBaseURL(baseURL),
 		option.WithAPIKey(apiKey),
 		option.WithHTTPClient(httpClient),
@@ -36,7 +40,7 @@ func (a *Adapter) SupportsSearch() bool { return false }
 
 // StreamChat implements catalog.ChatAdapter.
 func (a *Adapter) StreamChat(ctx context.Context, model catalog.Model, request catalog.ChatRequest, emit func(catalog.Delta)) (catalog.ChatResult, error) {
-	stream := a.client.Messages.NewStreaming(ctx, buildParams(model, request))
+	stream := a.messages.NewStreaming(ctx, buildParams(model, request))
 	defer stream.Close()
 
 	var result catalog.ChatResult
@@ -110,7 +114,7 @@ func convertError(err error) error {
 	errorType := string(apiError.Type())
 	header := apiError.Response.Header
 	switch {
-	case errorType == "overloaded_error": // Also sent as an event after HTTP 200.
+	case apiError.StatusCode == http.StatusOK && slices.Contains(transientEventTypes, errorType):
 		return &catalog.RetryableError{StatusCode: apiError.StatusCode}
 	case apiError.StatusCode == http.StatusTooManyRequests && header.Get("Retry-After") == "":
 		return errors.New("provider answered HTTP 429 without Retry-After: the spend limit is reached")

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ErrorResponse, FakeEventStream } from './support/fake-api';
 import { advanceTime, pressButton, selectRadio } from './support/interactions';
-import { createJob, createMediaApi, JOB_ID } from './support/media-api';
+import { createJob, createMediaApi, JOB_ID, MEDIA_MODELS } from './support/media-api';
 import { renderApp } from './support/render-app';
 
 async function typePrompt(text: string) {
@@ -48,6 +48,15 @@ it('refuses a prompt over 4,000 characters', async () => {
 
   await screen.findByText('Use at most 4,000 characters.');
   expect(api.listRequests('POST /jobs')).toEqual([]);
+});
+
+it('refuses a prompt over the maxPromptLength of the model', async () => {
+  const model = { ...MEDIA_MODELS[0], maxPromptLength: 450 };
+  await renderCreate(createMediaApi().on('GET /models', () => ({ items: [model] })));
+
+  await typePrompt('a'.repeat(451));
+
+  expect(await screen.findByText('Use at most 450 characters.')).toBeOnTheScreen();
 });
 
 it('opens the Store when the balance is below the cost', async () => {

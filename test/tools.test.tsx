@@ -265,6 +265,16 @@ describe('result', () => {
     expect(services.system.shareText).toHaveBeenCalledWith('She go home.');
   });
 
+  it('says when a continued chat omits the source', async () => {
+    const { api } = await renderResult({});
+    const items = [{ id: randomUUID(), fileName: 'Summary', byteCount: 16 }];
+    api.on('POST /tools/runs/*/attachments', () => ({ items, isSourceOmitted: true }));
+
+    await pressButton('Continue in chat');
+
+    expect(await screen.findByText(/only the result is attached/)).toBeOnTheScreen();
+  });
+
   it('deletes a result after confirmation', async () => {
     const { api } = await renderResult({});
     api.on('DELETE /tools/runs/*', () => '');

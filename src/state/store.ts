@@ -3,6 +3,7 @@ import { combineReducers, configureStore, type ThunkAction, type UnknownAction }
 import type { QueryClient } from '@tanstack/react-query';
 import type { Persister } from '@tanstack/react-query-persist-client';
 import { persistReducer } from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import type { Services } from '@/services/services';
 
@@ -41,6 +42,8 @@ export function createStore(dependencies: ThunkDependencies) {
     storage: AsyncStorage,
     whitelist: PERSISTED_SLICES,
     transforms: [omitLongToolInput],
+    // A field that the stored slice lacks keeps its initial value.
+    stateReconciler: autoMergeLevel2,
     timeout: 0,
   };
   return configureStore({

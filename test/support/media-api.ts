@@ -10,7 +10,7 @@ export const JOB_ID = '0b9c7c1e-52f4-4a53-8d0a-6f1f3a7d2c44';
 export const FILE_URL = 'https://medley.test/files/output.jpg?expires=1';
 export const UPLOAD = { id: randomUUID(), url: 'https://medley.test/files/upload.m4a' };
 
-const MEDIA_MODELS = [
+export const MEDIA_MODELS = [
   createModel('Sketch', { kind: 'image', costPerJob: 4 }),
   createModel('Canvas', { kind: 'image', costPerJob: 12, tier: 'paid' }),
   createModel('Reel', { kind: 'video', costPerJob: 15, costPeriodSeconds: 4 }),

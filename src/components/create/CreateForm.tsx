@@ -58,7 +58,13 @@ export function CreateForm({ kind, models }: { kind: MediaKind; models: [ModelIn
 
   return (
     <>
-      <PromptField control={control} jobType={jobType} preview={renderInput()} action={renderAttachButton()} />
+      <PromptField
+        control={control}
+        jobType={jobType}
+        maxLength={form.maxPromptLength}
+        preview={renderInput()}
+        action={renderAttachButton()}
+      />
       {(kind === 'image' || models.length > 1) && (
         <ModelCards control={control} models={models} selectedModelId={model.id} />
       )}

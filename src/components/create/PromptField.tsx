@@ -7,7 +7,6 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { CharacterCounter } from '@/components/common/CharacterCounter';
 import { FieldError, PlainInput } from '@/components/common/TextField';
-import { MAX_PROMPT_LENGTH } from '@/constants/limits';
 import { sizes, spacing } from '@/constants/tokens';
 import { createStyles } from '@/hooks/use-theme';
 import type { JobType } from '@/services/api/generated';
@@ -19,6 +18,7 @@ const IDEA_KEYS = ['first', 'second', 'third'] as const;
 interface PromptFieldProps {
   control: Control<CreateFormValues>;
   jobType: JobType;
+  maxLength: number;
   /** The attached photo or sample, above the text. */
   preview?: ReactNode;
   /** The button that attaches one. */
@@ -26,7 +26,7 @@ interface PromptFieldProps {
 }
 
 /** The prompt's card, with ideas below it while it is empty. */
-export function PromptField({ control, jobType, preview, action }: PromptFieldProps) {
+export function PromptField({ control, jobType, maxLength, preview, action }: PromptFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name: 'prompt' });
@@ -47,10 +47,10 @@ export function PromptField({ control, jobType, preview, action }: PromptFieldPr
         />
         <View style={styles.footer}>
           <View style={styles.action}>{action}</View>
-          <CharacterCounter count={countCharacters(field.value)} />
+          <CharacterCounter count={countCharacters(field.value)} limit={maxLength} />
         </View>
       </Card>
-      {fieldState.invalid && <FieldError message={t('common.tooLong', { limit: MAX_PROMPT_LENGTH })} />}
+      {fieldState.invalid && <FieldError message={t('common.tooLong', { limit: maxLength })} />}
       {field.value === '' && (
         <ScrollView
           horizontal

@@ -24,10 +24,11 @@ import { isModelLocked } from '../use-models';
 import { useCheckAccess } from '../use-paywall';
 import { useAppDispatch, useAppSelector, useAppStore } from '../use-store';
 
-const formSchema = zJobParams.extend({
-  prompt: z.string().refine((prompt) => countCharacters(prompt) <= MAX_PROMPT_LENGTH),
-  modelId: z.string().optional(),
-});
+const valuesSchema = zJobParams.extend({ prompt: z.string(), modelId: z.string().optional() });
+
+function getMaxPromptLength(model: ModelInfo): number {
+  return model.maxPromptLength ?? MAX_PROMPT_LENGTH;
+}
 
 /** The form of one kind of media, which saves its draft on every change. */
 export function useCreateForm(kind: MediaKind, models: [ModelInfo, ...ModelInfo[]]) {
@@ -39,6 +40,13 @@ export function useCreateForm(kind: MediaKind, models: [ModelInfo, ...ModelInfo[
   const showFailure = useShowFailure();
   const { showSnackbar } = useFeedback();
   const input = useAppSelector((state) => state.creation.drafts[kind].input);
+
+  const findModel = (modelId?: string) =>
+    models.find(({ id }) => id === modelId) ?? models.find((other) => !isModelLocked(other, user)) ?? models[0];
+  const formSchema = valuesSchema.refine(
+    (values) => countCharacters(values.prompt) <= getMaxPromptLength(findModel(values.modelId)),
+    { path: ['prompt'] },
+  );
 
   const { control, handleSubmit, setValue, subscribe } = useForm<CreateFormValues>({
     defaultValues: store.getState().creation.drafts[kind].values,
@@ -56,8 +64,7 @@ export function useCreateForm(kind: MediaKind, models: [ModelInfo, ...ModelInfo[
   );
 
   const [prompt, modelId, durationSeconds] = useWatch({ control, name: ['prompt', 'modelId', 'durationSeconds'] });
-  const model =
-    models.find(({ id }) => id === modelId) ?? models.find((other) => !isModelLocked(other, user)) ?? models[0];
+  const model = findModel(modelId);
   const cost = calculateJobCost(model, durationSeconds);
 
   function setInput(newInput?: DraftInput) {
@@ -91,6 +98,7 @@ export function useCreateForm(kind: MediaKind, models: [ModelInfo, ...ModelInfo[
     control,
     setValue,
     model,
+    maxPromptLength: getMaxPromptLength(model),
     cost,
     input,
     setInput,

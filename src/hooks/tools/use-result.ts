@@ -17,6 +17,7 @@ import { createFileName } from '@/utils/text';
 import { useStartChat } from '../chat/use-start-chat';
 import { useCopyText } from '../use-copy-text';
 import { useShowFailure } from '../use-failure';
+import { useFeedback } from '../use-feedback';
 import { useServices } from '../use-services';
 import { useAppDispatch, useAppSelector } from '../use-store';
 
@@ -62,6 +63,7 @@ export function useResultActions(run: ToolRun, { segments, rejectedIndexes }: Re
   const { files, system } = useServices();
   const copyText = useCopyText();
   const startChat = useStartChat();
+  const { showSnackbar } = useFeedback();
   const showFailure = useShowFailure();
   const describePage = useDescribePage(run);
   const resultName = t(`tools.result.names.${run.operation}`);
@@ -87,11 +89,12 @@ export function useResultActions(run: ToolRun, { segments, rejectedIndexes }: Re
     async mutationFn() {
       const sourceName = run.sourceFileName ?? t('tools.result.sourceName');
       const body = { sourceName, resultName, resultText: formatResult() };
-      return (await createToolAttachments({ path: { id: run.id }, body })).data.items;
+      return (await createToolAttachments({ path: { id: run.id }, body })).data;
     },
-    onSuccess(items) {
+    onSuccess({ items, isSourceOmitted }) {
       const attachments = items.map((item) => ({ ...item, kind: 'document' as const }));
       startChat({ prompt: { attachments }, modelId: run.modelId });
+      if (isSourceOmitted) showSnackbar({ message: t('tools.result.sourceOmitted') });
     },
     onError: showFailure,
   });

@@ -31,7 +31,7 @@ export function PromptMenu({ message, onClose }: MenuProps) {
   const { t } = useTranslation();
   const startEdit = useStartEdit();
   const [isSelecting, setIsSelecting] = useState(false);
-  const textActions = useTextActions(message.text, () => setIsSelecting(true));
+  const textActions = useTextActions(message, () => setIsSelecting(true));
   if (isSelecting) return <SelectTextSheet text={message.text} onClose={onClose} />;
 
   const editAction: SheetAction = {
@@ -45,7 +45,7 @@ export function PromptMenu({ message, onClose }: MenuProps) {
 export function ReplyMenu({ message, model, onClose }: MenuProps & { model: ModelInfo | undefined }) {
   const { t } = useTranslation();
   const [step, setStep] = useState<'menu' | 'select' | 'models' | 'report'>('menu');
-  const textActions = useTextActions(message.text, () => setStep('select'));
+  const textActions = useTextActions(message, () => setStep('select'));
   const { regenerateWith } = useReplyRequests(message);
   const isDisabled = !useIsOnline();
 
@@ -81,11 +81,11 @@ export function ReplyMenu({ message, model, onClose }: MenuProps & { model: Mode
   return <ActionSheet title={t('chat.message.reply')} actions={actions} onClose={onClose} />;
 }
 
-function useTextActions(text: string, onSelectText: () => void): SheetAction[] {
+function useTextActions({ id, text }: Message, onSelectText: () => void): SheetAction[] {
   const { t } = useTranslation();
   const { system } = useServices();
   const copyText = useCopyText();
-  const reading = useReadAloud({ markdown: text });
+  const reading = useReadAloud({ markdown: text, sourceId: id });
   if (text === '') return [];
   return [
     { title: t('common.copy'), icon: 'content-copy', tint: 'blue', onPress: () => void copyText(text) },

@@ -50,7 +50,7 @@ export function ReplyActions({ message, model, onOpenMenu }: ReplyActionsProps) 
         isDisabled={!isOnline || !model}
         onPress={() => model && regenerateWith(model)}
       />
-      {!hasVersions && <SpeakButton markdown={message.text} size={size} />}
+      {!hasVersions && <SpeakButton markdown={message.text} sourceId={message.id} size={size} />}
       <IconButton icon="dots-horizontal" size={size} label={t('chat.message.options')} onPress={onOpenMenu} />
       <VersionSwitcher message={message} />
       <Touchable onPress={() => setIsCostOpen(true)} style={styles.cost}>

@@ -5,17 +5,13 @@ import (
 	"bytes"
 	"context"
 	"errors"
-	"fmt"
-	"runtime"
 	"strings"
 	"sync/atomic"
-	"time"
 	"unicode"
 	"unicode/utf8"
 
 	"github.com/gabriel-vasile/mimetype"
 	"github.com/richardlehane/mscfb"
-	"golang.org/x/sync/semaphore"
 
 	"medley/server/api"
 	"medley/server/internal/apperror"
@@ -23,11 +19,6 @@ import (
 
 // MaxCharacters is the limit of a document's text, in code points.
 const MaxCharacters = 2_000_000
-
-const extractionTimeout = 60 * time.Second
-
-// extractionSlots bounds the memory of concurrent extractions.
-var extractionSlots = semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))
 
 // ErrTooLong is the refusal of a text above MaxCharacters.
 var ErrTooLong = apperror.New(api.ErrorCodeCharacterLimitExceeded, "document must have at most %d characters", MaxCharacters)
@@ -47,17 +38,7 @@ type Content struct {
 
 // ReadContent identifies file by its bytes and returns its text. A refusal is an apperror.
 func ReadContent(ctx context.Context, file []byte) (Content, error) {
-	if err := extractionSlots.Acquire(ctx, 1); err != nil {
-		return Content{}, fmt.Errorf("wait for extraction slot: %w", err)
-	}
-	defer extractionSlots.Release(1)
-	ctx, cancel := context.WithTimeout(ctx, extractionTimeout)
-	defer cancel()
-
 	content, err := readByType(ctx, file)
-	if err != nil && errors.Is(ctx.Err(), context.DeadlineExceeded) {
-		return Content{}, apperror.New(api.ErrorCodePayloadTooLarge, "file takes more than %s to read", extractionTimeout)
-	}
 	if err != nil {
 		return Content{}, err
 	}
@@ -82,11 +63,11 @@ func readByType(ctx context.Context, file []byte) (Content, error) {
 		response, err := callPDFProcess(ctx, pdfRequest{File: file})
 		return response.Content, err
 	case hasAncestor(fileType, "application/zip"):
-		return readOfficeFile(ctx, file)
+		return runInSlot(ctx, parserSlots, func(ctx context.Context) (Content, error) { return readOfficeFile(ctx, file) })
 	case hasAncestor(fileType, "application/x-ole-storage"):
 		return Content{}, explainCompoundFile(file)
 	case hasAncestor(fileType, "text/plain") && !fileType.Is("text/rtf"):
-		return readPlainText(file)
+		return runInSlot(ctx, parserSlots, func(context.Context) (Content, error) { return readPlainText(file) })
 	default:
 		return Content{}, newUnsupportedError(fileType.String())
 	}

@@ -5,12 +5,9 @@ import (
 	"encoding/gob"
 	"errors"
 	"fmt"
+	"io"
 	"os"
 	"os/exec"
-	"os/signal"
-	"syscall"
-
-	"golang.org/x/sync/semaphore"
 
 	"medley/server/internal/apperror"
 )
@@ -24,7 +21,6 @@ const (
 
 var (
 	canStartPDFProcess bool
-	pdfProcessSlots    = semaphore.NewWeighted(maxPDFProcessCount)
 	idlePDFProcesses   = make(chan *pdfProcess, maxPDFProcessCount)
 )
 
@@ -40,50 +36,18 @@ type pdfResponse struct {
 	Failure *apperror.Error
 }
 
-// ServeIfPDFProcess must be the first call in every main function that leads to reading a PDF.
-// In a child process it answers the parent's requests, and exits when the parent does.
-func ServeIfPDFProcess() {
-	if os.Getenv(pdfProcessVariable) == "" {
-		canStartPDFProcess = true
-		return
-	}
-	signal.Ignore(os.Interrupt, syscall.SIGTERM) // A parent that drains its requests still needs this process.
-	requests, responses := gob.NewDecoder(os.Stdin), gob.NewEncoder(os.Stdout)
-	for {
-		var request pdfRequest
-		if requests.Decode(&request) != nil || responses.Encode(handlePDFRequest(request)) != nil {
-			os.Exit(0)
-		}
-	}
-}
-
-func handlePDFRequest(request pdfRequest) (response pdfResponse) {
-	var err error
-	if request.RenderedPageNumbers == nil {
-		response.Content, err = readPDF(request.File)
-	} else {
-		response.Images, err = renderPages(request.File, request.RenderedPageNumbers)
-	}
-	if err != nil {
-		return pdfResponse{Failure: apperror.From(err)}
-	}
-	return response
-}
-
 // RenderPages returns a JPEG of each of pageNumbers, which count from 1.
 func RenderPages(ctx context.Context, file []byte, pageNumbers []int) ([][]byte, error) {
-	ctx, cancel := context.WithTimeout(ctx, extractionTimeout)
-	defer cancel()
 	response, err := callPDFProcess(ctx, pdfRequest{File: file, RenderedPageNumbers: pageNumbers})
 	return response.Images, err
 }
 
-// callPDFProcess sends request to an idle or new child process. The end of ctx kills that process.
 func callPDFProcess(ctx context.Context, request pdfRequest) (pdfResponse, error) {
-	if err := pdfProcessSlots.Acquire(ctx, 1); err != nil {
-		return pdfResponse{}, fmt.Errorf("wait for PDF process: %w", err)
-	}
-	defer pdfProcessSlots.Release(1)
+	return runInSlot(ctx, pdfSlots, func(ctx context.Context) (pdfResponse, error) { return sendToIdleProcess(ctx, request) })
+}
+
+// sendToIdleProcess sends request to an idle or new child process. The end of ctx kills that process.
+func sendToIdleProcess(ctx context.Context, request pdfRequest) (pdfResponse, error) {
 	process, err := takePDFProcess()
 	if err != nil {
 		return pdfResponse{}, fmt.Errorf("start PDF process: %w", err)
@@ -107,16 +71,24 @@ func callPDFProcess(ctx context.Context, request pdfRequest) (pdfResponse, error
 
 type pdfProcess struct {
 	command   *exec.Cmd
+	stdin     io.WriteCloser
 	requests  *gob.Encoder
 	responses *gob.Decoder
+	// exited is closed once the process has ended.
+	exited chan struct{}
 }
 
+// takePDFProcess skips a process that ended while it was idle, as when the system is out of memory.
 func takePDFProcess() (*pdfProcess, error) {
-	select {
-	case process := <-idlePDFProcesses:
-		return process, nil
-	default:
-		return startPDFProcess()
+	for {
+		select {
+		case process := <-idlePDFProcesses:
+			if !process.hasExited() {
+				return process, nil
+			}
+		default:
+			return startPDFProcess()
+		}
 	}
 }
 
@@ -139,7 +111,26 @@ func startPDFProcess() (*pdfProcess, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &pdfProcess{command: command, requests: gob.NewEncoder(stdin), responses: gob.NewDecoder(stdout)}, command.Start()
+	if err := command.Start(); err != nil {
+		return nil, err
+	}
+	process := &pdfProcess{
+		command: command, stdin: stdin, requests: gob.NewEncoder(stdin), responses: gob.NewDecoder(stdout), exited: make(chan struct{}),
+	}
+	go func() {
+		_ = command.Wait() // A pending or later request reports the exit.
+		close(process.exited)
+	}()
+	return process, nil
+}
+
+func (p *pdfProcess) hasExited() bool {
+	select {
+	case <-p.exited:
+		return true
+	default:
+		return false
+	}
 }
 
 func (p *pdfProcess) sendRequest(request pdfRequest) (response pdfResponse, err error) {
@@ -152,5 +143,5 @@ func (p *pdfProcess) sendRequest(request pdfRequest) (response pdfResponse, err 
 
 func (p *pdfProcess) kill() {
 	_ = p.command.Process.Kill() // The process may have exited.
-	_ = p.command.Wait()         // Reports the kill.
+	<-p.exited
 }

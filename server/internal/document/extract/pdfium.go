@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"runtime"
+	"strings"
 	"sync"
 
 	"github.com/klippa-app/go-pdfium"
@@ -24,6 +25,8 @@ import (
 const (
 	maxInstanceBytes = 512 << 20
 	wasmPageBytes    = 64 << 10
+	// abortMessage is the trap with which PDFium ends after a failed allocation. wazero exports no error for it.
+	abortMessage = "wasm error: unreachable"
 )
 
 // getPDFiumPool compiles PDFium on first use, which takes a few seconds.
@@ -64,6 +67,9 @@ func withPDF(file []byte, read func(pdfFile) error) error {
 	}
 	if err == nil {
 		err = read(pdfFile{instance: instance, document: opened.Document})
+	}
+	if err != nil && strings.Contains(err.Error(), abortMessage) {
+		return apperror.New(api.ErrorCodePayloadTooLarge, "PDF file needs more than %d MB of memory to read", maxInstanceBytes>>20)
 	}
 	if err != nil {
 		return newCorruptError("PDF", err)

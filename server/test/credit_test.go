@@ -5,10 +5,12 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"medley/server/api"
+	"medley/server/internal/apperror"
 )
 
 const oneDay = 24 * time.Hour
@@ -52,6 +54,21 @@ func TestReservation_DoesNotChangeTheBalance(t *testing.T) {
 	guest.openChat(createChatRequest("hello"))
 
 	assert.Equal(t, 50, guest.getBalance())
+}
+
+func TestReserve_ReportsRunningWorkBeforeAvailableCredits(t *testing.T) {
+	f := newFixture(t)
+	userID, workID := f.createGuest().user.ID, uuid.New()
+	reserveBalance := func(tx pgx.Tx) error {
+		wallet, err := f.Credits.LockWallet(t.Context(), tx, userID)
+		require.NoError(t, err)
+		return wallet.Reserve(t.Context(), workID, wallet.Balance)
+	}
+	require.NoError(t, pgx.BeginFunc(t.Context(), f.Pool, reserveBalance))
+
+	err := pgx.BeginFunc(t.Context(), f.Pool, reserveBalance)
+
+	assert.Equal(t, api.ErrorCodeConflict, apperror.From(err).Code)
 }
 
 func TestReleaseExpiredReservations_KeepsUnexpiredOnes(t *testing.T) {

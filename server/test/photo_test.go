@@ -6,7 +6,9 @@ import (
 	"image/color"
 	"image/jpeg"
 	"slices"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/disintegration/imaging"
 	"github.com/google/uuid"
@@ -142,4 +144,51 @@ func TestDeletePhotoAnalysis_DeletesOnlyForOwner(t *testing.T) {
 	owner.send("DELETE", path, nil).requireSuccess()
 
 	assert.Zero(t, f.countRows("photo_analyses"))
+}
+
+// startPausedScan returns once a scan has reserved its credits. finish lets it end, and waits for that.
+func (f *fixture) startPausedScan() (finish func()) {
+	resume := f.setPausedScript(`{"text": "Open daily"}`, 1)
+	guest := f.createGuest()
+	request := guest.createPhotoRequest(samplefile.CreateJPEG(f.t))
+	var scan sync.WaitGroup
+	scan.Go(func() { guest.send("POST", "/scans", request) })
+	f.waitUntil(func() bool { return len(f.listProviderRequests()) == 1 })
+	return func() {
+		resume()
+		scan.Wait()
+	}
+}
+
+func TestScanPhoto_ReservationExpiresWithinAMinuteOfItsProcess(t *testing.T) {
+	f := newFixture(t)
+	finish := f.startPausedScan()
+	defer finish()
+
+	assert.Equal(t, 1, f.countRows(`credit_reservations WHERE expires_at < now() + interval '1 minute'`))
+}
+
+func TestScanPhoto_RenewsReservationWhileRunning(t *testing.T) {
+	f := newFixture(t)
+	finish := f.startPausedScan()
+	defer finish()
+
+	f.advanceClock(time.Hour)
+
+	f.waitUntil(func() bool {
+		return f.countRows(`credit_reservations WHERE expires_at > now() + interval '1 hour'`) == 1
+	})
+}
+
+func TestScanPhoto_RetriesStoringItsResult(t *testing.T) {
+	f := newFixture(t)
+	// A sequence keeps its value after a rollback, so only the first insert violates the constraint.
+	f.execSQL(`CREATE SEQUENCE insert_attempts`)
+	f.execSQL(`ALTER TABLE scans ADD CHECK (nextval('insert_attempts') > 1)`)
+	f.setScript(fakeprovider.Script{Text: `{"text": "Open daily"}`})
+	guest := f.createGuest()
+
+	scan := decodeBody[api.Scan](guest.send("POST", "/scans", guest.createPhotoRequest(samplefile.CreateJPEG(t))))
+
+	assert.Equal(t, api.Scan{Text: "Open daily", CreditsCharged: 4}, scan)
 }

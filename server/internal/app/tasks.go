@@ -25,7 +25,7 @@ func (a *App) NewWorker() *worker.Worker {
 			{Name: "account:delete-requested-accounts", Interval: time.Minute, Run: a.Accounts.DeleteRequestedAccounts},
 			{Name: "chat:fail-abandoned-replies", Interval: 10 * time.Second, Run: a.Chat.FailAbandonedReplies},
 			{Name: "chat:index-conversations", Interval: time.Minute, Run: a.Chat.IndexConversations},
-			{Name: "credit:release-expired-reservations", Interval: time.Minute, Run: a.Credits.ReleaseExpiredReservations},
+			{Name: "credit:release-expired-reservations", Interval: 10 * time.Second, Run: a.Credits.ReleaseExpiredReservations},
 			{Name: "document:delete-expired-documents", Interval: time.Hour, Run: a.Documents.DeleteExpiredDocuments},
 			{Name: "photo:delete-expired-scans", Interval: time.Hour, Run: a.Photos.DeleteExpiredScans},
 			{Name: "texttool:fail-abandoned-runs", Interval: 10 * time.Second, Run: a.Tools.FailAbandonedRuns},

@@ -14,8 +14,12 @@ import (
 	"medley/server/internal/postgres"
 )
 
-// reservationLifetime exceeds the longest model call or tool run.
-const reservationLifetime = 30 * time.Minute
+const (
+	// reservationLifetime exceeds the longest model call or tool run.
+	reservationLifetime = 30 * time.Minute
+	// LeaseDuration is how long a reservation outlives the last call of RenewLease.
+	LeaseDuration = 30 * time.Second
+)
 
 // Charge describes the work that a reservation pays for.
 type Charge struct {
@@ -42,10 +46,9 @@ func (w *Wallet) CheckAvailable(amount int) error {
 }
 
 // Reserve holds amount for the work with workID. It changes neither the balance nor the ledger.
+// After an error the caller must roll back the transaction.
 func (w *Wallet) Reserve(ctx context.Context, workID uuid.UUID, amount int) error {
-	if err := w.CheckAvailable(amount); err != nil {
-		return err
-	}
+	// The insert comes first, so that repeated work is a conflict even when it has reserved the whole balance.
 	_, err := w.tx.Exec(ctx, `INSERT INTO credit_reservations (id, user_id, amount, expires_at) VALUES ($1, $2, $3, $4)`,
 		workID, w.UserID, amount, w.now.Add(reservationLifetime))
 	if postgres.HasCode(err, postgres.UniqueViolation) {
@@ -54,7 +57,19 @@ func (w *Wallet) Reserve(ctx context.Context, workID uuid.UUID, amount int) erro
 	if err != nil {
 		return fmt.Errorf("reserve %d credits: %w", amount, err)
 	}
+	if err := w.CheckAvailable(amount); err != nil {
+		return err
+	}
 	w.reservedCredits += amount
+	return nil
+}
+
+// RenewLease makes the reservation of workID expire after LeaseDuration. It is the heartbeat of
+// work that has no row of its own while it runs.
+func (s *Service) RenewLease(ctx context.Context, db postgres.Querier, workID uuid.UUID) error {
+	if _, err := db.Exec(ctx, `UPDATE credit_reservations SET expires_at = $2 WHERE id = $1`, workID, s.now().Add(LeaseDuration)); err != nil {
+		return fmt.Errorf("renew reservation: %w", err)
+	}
 	return nil
 }
 

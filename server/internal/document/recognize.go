@@ -47,9 +47,9 @@ func (s *Service) RecognizePages(ctx context.Context, userID, id uuid.UUID) (api
 		UserID:       userID,
 		Feature:      api.LedgerFeatureScan,
 		EstimateCost: func(model catalog.Model) int { return photo.EstimateScanCost(model, len(pageNumbers)) },
-		LoadResult: func(ctx context.Context, tx pgx.Tx) (isStored bool, err error) {
-			document, err = UseDocument(ctx, tx, userID, id)
-			return !slices.Contains(document.ScannedPages, pageNumbers[0]), err
+		IsStored: func(ctx context.Context, tx pgx.Tx) (bool, error) {
+			stored, err := UseDocument(ctx, tx, userID, id)
+			return !slices.Contains(stored.ScannedPages, pageNumbers[0]), err
 		},
 		CallModel: func(ctx context.Context, model catalog.Model) (int, error) {
 			return s.transcribePages(ctx, model, &document, pageNumbers)
@@ -63,6 +63,10 @@ func (s *Service) RecognizePages(ctx context.Context, userID, id uuid.UUID) (api
 			return nil
 		},
 	})
+	if err != nil {
+		return api.Document{}, err
+	}
+	document, err = UseDocument(ctx, s.pool, userID, id) // An earlier request may have stored the text.
 	return s.describeDocument(document), err
 }
 

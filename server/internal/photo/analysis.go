@@ -50,7 +50,7 @@ func (s *Service) AnalyzePhoto(ctx context.Context, userID uuid.UUID, request ap
 		UserID:       userID,
 		Feature:      api.LedgerFeatureAnalysis,
 		EstimateCost: estimateAnalysisCost,
-		LoadResult: func(ctx context.Context, tx pgx.Tx) (bool, error) {
+		IsStored: func(ctx context.Context, tx pgx.Tx) (bool, error) {
 			return checkOwner(tx.QueryRow(ctx, `SELECT user_id FROM photo_analyses WHERE id = $1`, request.ID), userID, request.ID)
 		},
 		CallModel: func(ctx context.Context, model catalog.Model) (int, error) {

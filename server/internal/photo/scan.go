@@ -72,7 +72,7 @@ func (s *Service) ScanPhoto(ctx context.Context, userID uuid.UUID, request api.P
 		UserID:       userID,
 		Feature:      api.LedgerFeatureScan,
 		EstimateCost: func(model catalog.Model) int { return EstimateScanCost(model, 1) },
-		LoadResult: func(ctx context.Context, tx pgx.Tx) (bool, error) {
+		IsStored: func(ctx context.Context, tx pgx.Tx) (bool, error) {
 			return checkOwner(tx.QueryRow(ctx, `SELECT user_id FROM scans WHERE id = $1`, request.ID), userID, request.ID)
 		},
 		CallModel: func(ctx context.Context, model catalog.Model) (int, error) {

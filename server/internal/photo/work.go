@@ -3,6 +3,7 @@ package photo
 import (
 	"context"
 	"errors"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,9 +18,9 @@ import (
 )
 
 const (
-	workTimeout  = 5 * time.Minute
-	storeTimeout = 20 * time.Second
-	pollInterval = 250 * time.Millisecond
+	workTimeout        = 5 * time.Minute
+	leaseRenewInterval = credit.LeaseDuration / 6
+	pollInterval       = 250 * time.Millisecond
 )
 
 // Work is a paid use of the vision model whose result is stored under ID.
@@ -29,8 +30,8 @@ type Work struct {
 	Feature api.LedgerFeature
 	// EstimateCost returns the credits to reserve.
 	EstimateCost func(catalog.Model) int
-	// LoadResult reports whether an earlier request has stored the result.
-	LoadResult func(context.Context, pgx.Tx) (isStored bool, err error)
+	// IsStored reports whether the result has been stored.
+	IsStored func(context.Context, pgx.Tx) (isStored bool, err error)
 	// CallModel computes the result and returns the tokens used.
 	CallModel func(context.Context, catalog.Model) (tokenCount int, err error)
 	// StoreResult runs in the transaction that charges.
@@ -44,8 +45,7 @@ func (s *Service) RunWork(ctx context.Context, work Work) error {
 	if err != nil {
 		return err
 	}
-	detachedCtx := context.WithoutCancel(ctx)
-	workCtx, cancelWork := context.WithTimeoutCause(detachedCtx, workTimeout,
+	workCtx, cancelWork := context.WithTimeoutCause(context.WithoutCancel(ctx), workTimeout,
 		apperror.New(api.ErrorCodeProviderTimeout, "model %q timed out", model.ID))
 	defer cancelWork()
 
@@ -59,16 +59,31 @@ func (s *Service) RunWork(ctx context.Context, work Work) error {
 		return err
 	}
 
+	go s.renewLease(workCtx, work.ID)
 	tokenCount, err := work.CallModel(workCtx, model)
-	storeCtx, cancelStore := context.WithTimeout(detachedCtx, storeTimeout)
-	defer cancelStore()
 	if err == nil {
-		err = s.storeAndCharge(storeCtx, work, model, tokenCount)
+		err = postgres.StoreWithRetry(work.ID, func(ctx context.Context) error { return s.storeAndCharge(ctx, work, model, tokenCount) })
 	}
 	if err != nil {
-		return errors.Join(err, s.releaseCredits(storeCtx, work))
+		return errors.Join(err, postgres.StoreWithRetry(work.ID, func(ctx context.Context) error { return s.releaseCredits(ctx, work) }))
 	}
 	return nil
+}
+
+// renewLease keeps the reservation of workID until ctx ends.
+func (s *Service) renewLease(ctx context.Context, workID uuid.UUID) {
+	ticker := time.NewTicker(leaseRenewInterval)
+	defer ticker.Stop()
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticker.C:
+		}
+		if err := s.Credits.RenewLease(ctx, s.Pool, workID); err != nil && ctx.Err() == nil {
+			slog.Warn("reservation lease not renewed", "workId", workID, "error", err)
+		}
+	}
 }
 
 func (s *Service) reserveCredits(ctx context.Context, work Work, model catalog.Model) (isStored bool, err error) {
@@ -77,21 +92,32 @@ func (s *Service) reserveCredits(ctx context.Context, work Work, model catalog.M
 		if err != nil {
 			return false, err
 		}
-		if isStored, err := work.LoadResult(ctx, tx); err != nil || isStored {
+		if isStored, err := work.IsStored(ctx, tx); err != nil || isStored {
 			return isStored, err
 		}
 		if err := model.CheckPlan(wallet.Plan); err != nil {
 			return false, err
 		}
-		return false, wallet.Reserve(ctx, work.ID, work.EstimateCost(model))
+		if err := wallet.Reserve(ctx, work.ID, work.EstimateCost(model)); err != nil {
+			return false, err
+		}
+		return false, s.Credits.RenewLease(ctx, tx, work.ID)
 	})
 }
 
+// storeAndCharge charges nothing if the result is already stored.
 func (s *Service) storeAndCharge(ctx context.Context, work Work, model catalog.Model, tokenCount int) error {
 	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		wallet, err := s.Credits.LockWallet(ctx, tx, work.UserID)
 		if err != nil {
 			return err
+		}
+		isStored, err := work.IsStored(ctx, tx)
+		if err != nil {
+			return err
+		}
+		if isStored {
+			return wallet.Release(ctx, work.ID)
 		}
 		charge := credit.Charge{Credits: completion.CalculateCost(model, tokenCount), Feature: work.Feature, ModelName: model.DisplayName}
 		chargedCredits, err := wallet.Settle(ctx, work.ID, charge)

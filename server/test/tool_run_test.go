@@ -116,6 +116,18 @@ func TestCancelToolRun_KeepsAndChargesCompletedChunksFromAnotherProcess(t *testi
 	assert.Equal(t, 47, guest.getBalance())
 }
 
+func TestCancelToolRun_DropsInputWithoutCompletedChunk(t *testing.T) {
+	f := newFixture(t)
+	f.setPausedScript("Never finished.", 1)
+	guest := f.createGuest()
+	request := createToolRequest(api.ToolOperationRewrite, "A text.")
+	guest.openTool(request)
+
+	guest.send("POST", getToolRunPath(request.ID)+"/cancel", nil).requireSuccess()
+
+	assert.Equal(t, 1, f.countRows(`tool_runs WHERE status = 'cancelled' AND input_text = ''`))
+}
+
 func TestDeleteToolRun_ReleasesRunningRun(t *testing.T) {
 	f := newFixture(t)
 	f.setPausedScript("Never finished.", 1)

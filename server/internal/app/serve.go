@@ -47,7 +47,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener, handler http.Han
 	shutdownCtx, cancel := context.WithTimeout(backgroundCtx, drainTimeout)
 	defer cancel()
 	if err := server.Shutdown(shutdownCtx); err != nil {
-		_ = server.Close() // Only streams that follow work in other processes can be left.
+		_ = server.Close() // Only event streams can be left, and their work outlives them.
 	}
 	a.Chat.WaitForReplies()
 	a.Tools.WaitForRuns()

@@ -2,16 +2,14 @@ package chat
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"medley/server/api"
 	"medley/server/internal/apperror"
 	"medley/server/internal/catalog"
-	"medley/server/internal/postgres"
+	"medley/server/internal/delay"
 	"medley/server/internal/sse"
 )
 
@@ -103,19 +101,14 @@ func (s *Service) followCheckpoints(ctx context.Context, userID, replyID uuid.UU
 			return api.ReplyDoneEvent{}, err
 		}
 		if message.Status != api.MessageStatusStreaming {
-			balance, err := postgres.QueryOne(ctx, s.Pool, pgx.RowTo[int], `SELECT credit_balance FROM users WHERE id = $1`, userID)
-			if err != nil {
-				return api.ReplyDoneEvent{}, fmt.Errorf("read balance: %w", err)
-			}
-			return api.ReplyDoneEvent{Message: message, CreditBalance: balance}, nil
+			balance, err := s.Credits.GetBalance(ctx, userID)
+			return api.ReplyDoneEvent{Message: message, CreditBalance: balance}, err
 		}
 		if err := onOutput(catalog.Delta{Text: message.Text, Reasoning: message.Reasoning}); err != nil {
 			return api.ReplyDoneEvent{}, err
 		}
-		select {
-		case <-time.After(pollInterval):
-		case <-ctx.Done():
-			return api.ReplyDoneEvent{}, ctx.Err()
+		if err := delay.Wait(ctx, pollInterval); err != nil {
+			return api.ReplyDoneEvent{}, err
 		}
 	}
 }

@@ -13,6 +13,7 @@ import (
 	"medley/server/api"
 	"medley/server/internal/apperror"
 	"medley/server/internal/catalog"
+	"medley/server/internal/delay"
 	"medley/server/internal/metrics"
 )
 
@@ -124,21 +125,13 @@ func (c *Client) Stream(ctx context.Context, model catalog.Model, request catalo
 
 // waitForRetry sleeps for the retry delay of err and reports whether to call again.
 func (c *Client) waitForRetry(ctx context.Context, err error, attempt int) bool {
-	delay := c.timeouts.RetryDelay * time.Duration(attempt)
+	retryDelay := c.timeouts.RetryDelay * time.Duration(attempt)
 	retryable, isRetryable := errors.AsType[*catalog.RetryableError](err)
 	_, isConnectionError := errors.AsType[*url.Error](err)
 	if isRetryable {
-		delay = max(delay, retryable.RetryAfter)
+		retryDelay = max(retryDelay, retryable.RetryAfter)
 	}
-	if !isRetryable && !isConnectionError || delay >= c.timeouts.FirstDelta {
-		return false
-	}
-	select {
-	case <-time.After(delay):
-		return true
-	case <-ctx.Done():
-		return false
-	}
+	return (isRetryable || isConnectionError) && retryDelay < c.timeouts.FirstDelta && delay.Wait(ctx, retryDelay) == nil
 }
 
 func convertError(callCtx context.Context, model catalog.Model, err error) error {

@@ -20,6 +20,15 @@ type ledgerRow struct {
 	Position int64
 }
 
+// GetBalance returns the user's stored balance. It takes no lock and applies no daily grant.
+func (s *Service) GetBalance(ctx context.Context, userID uuid.UUID) (int, error) {
+	balance, err := postgres.QueryOne(ctx, s.pool, pgx.RowTo[int], `SELECT credit_balance FROM users WHERE id = $1`, userID)
+	if err != nil {
+		return 0, fmt.Errorf("read balance: %w", err)
+	}
+	return balance, nil
+}
+
 // ListEntries returns one page of the user's ledger, newest first.
 func (s *Service) ListEntries(ctx context.Context, userID uuid.UUID, pageCursor string) (api.LedgerPage, error) {
 	beforePosition, err := cursor.Decode[int64](pageCursor, math.MaxInt64)

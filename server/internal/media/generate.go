@@ -10,6 +10,7 @@ import (
 
 	"medley/server/api"
 	"medley/server/internal/catalog"
+	"medley/server/internal/delay"
 	"medley/server/internal/postgres"
 )
 
@@ -75,7 +76,7 @@ func callWithRetries[Result any](ctx context.Context, call func() (Result, error
 		if !isRetryable || attempt == maxAttempts {
 			return result, err
 		}
-		if err := waitForDelay(ctx, max(retryDelay*time.Duration(attempt), retryable.RetryAfter)); err != nil {
+		if err := delay.Wait(ctx, max(retryDelay*time.Duration(attempt), retryable.RetryAfter)); err != nil {
 			return result, err
 		}
 	}

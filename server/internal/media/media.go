@@ -20,6 +20,7 @@ import (
 	"medley/server/internal/apperror"
 	"medley/server/internal/catalog"
 	"medley/server/internal/credit"
+	"medley/server/internal/delay"
 	"medley/server/internal/objectstore"
 	"medley/server/internal/postgres"
 	"medley/server/internal/sse"
@@ -113,7 +114,7 @@ func (s *Service) FollowJob(ctx context.Context, userID, id uuid.UUID, emit sse.
 		if !job.isUnfinished() {
 			return nil
 		}
-		if err := waitForDelay(ctx, followInterval); err != nil {
+		if err := delay.Wait(ctx, followInterval); err != nil {
 			return err
 		}
 	}
@@ -146,13 +147,4 @@ func queryJob(ctx context.Context, db postgres.Querier, sql string, id uuid.UUID
 
 func isNotFound(err error) bool {
 	return apperror.From(err).Code == api.ErrorCodeNotFound
-}
-
-func waitForDelay(ctx context.Context, delay time.Duration) error {
-	select {
-	case <-time.After(delay):
-		return nil
-	case <-ctx.Done():
-		return ctx.Err()
-	}
 }

@@ -14,6 +14,7 @@ import (
 	"medley/server/api"
 	"medley/server/internal/apperror"
 	"medley/server/internal/catalog"
+	"medley/server/internal/delay"
 	"medley/server/internal/metrics"
 )
 
@@ -97,7 +98,7 @@ func (s *Service) claimJob(ctx context.Context, id uuid.UUID) (*claimedJob, erro
 
 // renewLease extends the job's lease until ctx ends.
 func (s *Service) renewLease(ctx context.Context, id uuid.UUID) {
-	for waitForDelay(ctx, leaseRenewInterval) == nil {
+	for delay.Wait(ctx, leaseRenewInterval) == nil {
 		_, err := s.Pool.Exec(ctx, `UPDATE media_jobs SET lease_expires_at = $2 WHERE id = $1`, id, s.Now().Add(leaseDuration))
 		if err != nil && ctx.Err() == nil {
 			slog.Warn("job lease not renewed", "jobId", id, "error", err)

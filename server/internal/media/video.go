@@ -13,6 +13,7 @@ import (
 
 	"medley/server/api"
 	"medley/server/internal/catalog"
+	"medley/server/internal/delay"
 	"medley/server/internal/postgres"
 )
 
@@ -42,7 +43,7 @@ func (s *Service) generateVideo(ctx context.Context, job claimedJob, request cat
 	}
 
 	for interval := minPollInterval; ; interval = min(interval*3/2, maxPollInterval) {
-		if err := waitForDelay(ctx, interval); err != nil {
+		if err := delay.Wait(ctx, interval); err != nil {
 			return nil, err
 		}
 		content, err := adapter.PollVideo(ctx, job.OperationID)

@@ -14,6 +14,7 @@ import (
 	"medley/server/internal/catalog"
 	"medley/server/internal/completion"
 	"medley/server/internal/credit"
+	"medley/server/internal/delay"
 	"medley/server/internal/postgres"
 )
 
@@ -51,8 +52,7 @@ func (s *Service) RunWork(ctx context.Context, work Work) error {
 
 	isStored, err := s.reserveCredits(workCtx, work, model)
 	// A conflict means that an earlier request with this ID is still running.
-	for err != nil && apperror.From(err).Code == api.ErrorCodeConflict && ctx.Err() == nil {
-		time.Sleep(pollInterval)
+	for apperror.From(err).Code == api.ErrorCodeConflict && delay.Wait(ctx, pollInterval) == nil {
 		isStored, err = s.reserveCredits(workCtx, work, model)
 	}
 	if err != nil || isStored {
@@ -72,14 +72,7 @@ func (s *Service) RunWork(ctx context.Context, work Work) error {
 
 // renewLease keeps the reservation of workID until ctx ends.
 func (s *Service) renewLease(ctx context.Context, workID uuid.UUID) {
-	ticker := time.NewTicker(leaseRenewInterval)
-	defer ticker.Stop()
-	for {
-		select {
-		case <-ctx.Done():
-			return
-		case <-ticker.C:
-		}
+	for delay.Wait(ctx, leaseRenewInterval) == nil {
 		if err := s.Credits.RenewLease(ctx, s.Pool, workID); err != nil && ctx.Err() == nil {
 			slog.Warn("reservation lease not renewed", "workId", workID, "error", err)
 		}

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"medley/server/internal/apperror"
+	"medley/server/internal/delay"
 )
 
 const (
@@ -27,9 +28,7 @@ func StoreWithRetry(workID uuid.UUID, store func(context.Context) error) error {
 			return err
 		}
 		slog.Warn("finished work not stored", "workId", workID, "error", err)
-		select {
-		case <-time.After(storeRetryDelay):
-		case <-ctx.Done():
+		if delay.Wait(ctx, storeRetryDelay) != nil {
 			return err
 		}
 	}

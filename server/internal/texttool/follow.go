@@ -7,11 +7,9 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"medley/server/api"
 	"medley/server/internal/apperror"
-	"medley/server/internal/postgres"
 	"medley/server/internal/sse"
 )
 
@@ -40,9 +38,9 @@ func (s *Service) FollowRun(ctx context.Context, userID, id uuid.UUID, emit sse.
 	if run.Status == api.ToolRunStatusFailed {
 		return apperror.New(run.ErrorCode, "tool run %s of model %q failed", id, run.ModelID)
 	}
-	balance, err := postgres.QueryOne(ctx, s.Pool, pgx.RowTo[int], `SELECT credit_balance FROM users WHERE id = $1`, userID)
+	balance, err := s.Credits.GetBalance(ctx, userID)
 	if err != nil {
-		return fmt.Errorf("read balance: %w", err)
+		return err
 	}
 	return emit("done", api.ToolDoneEvent{ToolRun: run, CreditBalance: balance})
 }

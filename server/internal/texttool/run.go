@@ -14,6 +14,7 @@ import (
 	"medley/server/internal/apperror"
 	"medley/server/internal/completion"
 	"medley/server/internal/credit"
+	"medley/server/internal/delay"
 	"medley/server/internal/postgres"
 )
 
@@ -64,14 +65,7 @@ func (s *Service) executeRun(ctx context.Context, userID uuid.UUID, run *executi
 // sendHeartbeats saves the progress until ctx ends. It cancels a run that was asked to stop, or
 // whose row has ended or is gone.
 func (s *Service) sendHeartbeats(ctx context.Context, run *execution, cancel context.CancelCauseFunc) {
-	ticker := time.NewTicker(heartbeatInterval)
-	defer ticker.Stop()
-	for {
-		select {
-		case <-ctx.Done():
-			return
-		case <-ticker.C:
-		}
+	for delay.Wait(ctx, heartbeatInterval) == nil {
 		isCancelRequested, err := postgres.QueryOne(ctx, s.Pool, pgx.RowTo[bool], `
 			UPDATE tool_runs SET heartbeat_at = now(), completed_count = $2, total_count = $3
 			WHERE id = $1 AND status = 'running' RETURNING is_cancel_requested`,
@@ -109,7 +103,7 @@ func buildEnding(run *execution, result output, runErr error) (api.ToolRun, cred
 }
 
 // endRun writes ending and its charge. It changes nothing if the run has already ended.
-// A failed run drops its input, because the Library does not list it for deletion.
+// A run without a completed chunk drops its input, because the Library does not list it for deletion.
 func (s *Service) endRun(ctx context.Context, userID uuid.UUID, ending api.ToolRun, charge credit.Charge) error {
 	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		wallet, err := s.Credits.LockWallet(ctx, tx, userID)
@@ -124,7 +118,7 @@ func (s *Service) endRun(ctx context.Context, userID uuid.UUID, ending api.ToolR
 			UPDATE tool_runs
 			SET status = $2, output_text = $3, quotes = $4, error_code = $5, refusal_reason = $6,
 			    completed_count = $7, total_count = $8, credits_charged = $9,
-			    input_text = CASE WHEN $2 = 'failed' THEN '' ELSE input_text END
+			    input_text = CASE WHEN $7 = 0 THEN '' ELSE input_text END
 			WHERE id = $1 AND status = 'running'`,
 			ending.ID, ending.Status, ending.OutputText, append([]api.Quote{}, ending.Quotes...), ending.ErrorCode,
 			ending.RefusalReason, ending.Progress.CompletedCount, ending.Progress.TotalCount, chargedCredits)

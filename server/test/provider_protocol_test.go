@@ -27,6 +27,13 @@ func createEventResponse(body string) cannedResponse {
 	return cannedResponse{status: http.StatusOK, header: map[string]string{"Content-Type": "text/event-stream"}, body: body + "\n\n"}
 }
 
+func createGeminiQuotaResponse(quotaID string) cannedResponse {
+	return cannedResponse{
+		status: http.StatusTooManyRequests,
+		body:   `{"error":{"code":429,"details":[{"violations":[{"quotaId":"` + quotaID + `"}]},{"retryDelay":"30s"}]}}`,
+	}
+}
+
 // callChatAdapter makes one call through the adapter of protocol, and counts its HTTP requests.
 func callChatAdapter(t *testing.T, protocol string, canned cannedResponse) (result catalog.ChatResult, requestCount int, err error) {
 	var counter atomic.Int32
@@ -61,6 +68,7 @@ func TestAdapter_ReportsTransientFailureAsRetryable(t *testing.T) {
 		"error as a string":  {"openai", cannedResponse{status: 503, body: `{"error":"loading model"}`}},
 		"overloaded event":   {"anthropic", createEventResponse("event: error\n" + `data: {"type":"error","error":{"type":"overloaded_error"}}`)},
 		"API error event":    {"anthropic", createEventResponse("event: error\n" + `data: {"type":"error","error":{"type":"api_error"}}`)},
+		"quota of a minute":  {"gemini", createGeminiQuotaResponse("GenerateRequestsPerMinutePerProjectPerModel")},
 		"bare JSON error":    {"gemini", createEventResponse(`{"error":{"code":503,"status":"UNAVAILABLE"}}`)},
 	}
 	for name, testCase := range testCases {
@@ -79,6 +87,7 @@ func TestAdapter_DoesNotReportPermanentFailureAsRetryable(t *testing.T) {
 	}{
 		"exhausted balance": {"openai", cannedResponse{status: 429, body: `{"error":{"code":"credit_balance_exhausted"}}`}},
 		"quota error type":  {"openai", cannedResponse{status: 429, body: `{"error":{"type":"insufficient_quota"}}`}},
+		"quota of a day":    {"gemini", createGeminiQuotaResponse("GenerateRequestsPerDayPerProjectPerModel")},
 		"spend limit":       {"anthropic", cannedResponse{status: 429, body: `{"error":{"type":"rate_limit_error"}}`}},
 		"X-Should-Retry":    {"anthropic", cannedResponse{status: 500, header: map[string]string{"X-Should-Retry": "false"}}},
 	}

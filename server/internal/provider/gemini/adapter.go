@@ -7,6 +7,8 @@ import (
 	"fmt"
 	"net"
 	"net/http"
+	"slices"
+	"strings"
 	"time"
 
 	"google.golang.org/genai"
@@ -58,6 +60,9 @@ func convertError(err error) error {
 	if !ok {
 		return errors.New("response is incomplete or malformed") // The SDK's error quotes the response.
 	}
+	if slices.ContainsFunc(apiError.Details, exceedsDailyQuota) {
+		return fmt.Errorf("provider answered HTTP %d: the daily quota is exhausted", apiError.Code)
+	}
 	for _, detail := range apiError.Details {
 		retryDelay, _ := detail["retryDelay"].(string)
 		if delay, err := time.ParseDuration(retryDelay); err == nil {
@@ -65,4 +70,14 @@ func convertError(err error) error {
 		}
 	}
 	return catalog.NewHTTPError(apiError.Code, apiError.Status, nil)
+}
+
+// exceedsDailyQuota reads a google.rpc.QuotaFailure, whose quotaId names the period of the quota.
+func exceedsDailyQuota(detail map[string]any) bool {
+	violations, _ := detail["violations"].([]any)
+	return slices.ContainsFunc(violations, func(violation any) bool {
+		fields, _ := violation.(map[string]any)
+		quotaID, _ := fields["quotaId"].(string)
+		return strings.Contains(quotaID, "PerDay")
+	})
 }

@@ -3,14 +3,18 @@
 package test
 
 import (
+	"encoding/json"
+	"fmt"
 	"net/http"
 	"syscall"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"medley/server/api"
+	"medley/server/dev/samplefile"
 )
 
 func TestDeployment_ResumesAndStopsAReplyThroughAnotherProcess(t *testing.T) {
@@ -46,6 +50,22 @@ func TestDeployment_SIGTERMDrainsAReplyWithoutFollowers(t *testing.T) {
 
 	require.NoError(t, server.Wait())
 	assert.Equal(t, []string{createWords(40)}, d.queryTexts(`SELECT text FROM messages WHERE role = 'assistant' AND status = 'done'`))
+}
+
+func TestDeployment_ReleasesCreditsOfAScanAfterSIGKILL(t *testing.T) {
+	d := newDeployment(t)
+	d.setPausedScript(`{"text": "Open daily"}`, 1)
+	server := d.startAPI()
+	d.startWorker()
+	guest := d.createGuestOn(server)
+	body, err := json.Marshal(guest.createPhotoRequest(samplefile.CreateJPEG(t)))
+	require.NoError(t, err)
+	guest.writeRawRequest("POST", "/scans", fmt.Sprintf("Content-Length: %d\r\n\r\n%s", len(body), body))
+	d.waitUntil(func() bool { return d.countRows("credit_reservations") == 1 })
+
+	require.NoError(t, server.Process.Kill())
+
+	assert.Eventually(t, func() bool { return d.countRows("credit_reservations") == 0 }, recoveryTimeout, time.Second)
 }
 
 func TestDeployment_HasNoDevRoute(t *testing.T) {

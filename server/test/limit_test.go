@@ -14,15 +14,21 @@ import (
 	"medley/server/api"
 )
 
-// sendHeaderOnly announces a body of contentLength bytes and never sends it. It returns the status of
-// the first response, which is 100 Continue once a handler waits for the body.
-func (c *client) sendHeaderOnly(path string, contentLength int) int {
+// writeRawRequest starts a request and does not wait for its response. remainder follows the common header fields.
+func (c *client) writeRawRequest(method, path, remainder string) net.Conn {
 	connection, err := net.Dial("tcp", strings.TrimPrefix(c.url, "http://"))
 	require.NoError(c.t, err)
 	c.t.Cleanup(func() { _ = connection.Close() })
-	_, err = fmt.Fprintf(connection, "POST %s HTTP/1.1\r\nHost: medley\r\nAuthorization: Bearer %s\r\nExpect: 100-continue\r\n"+
-		"Content-Type: multipart/form-data; boundary=part\r\nContent-Length: %d\r\n\r\n", path, c.token, contentLength)
+	_, err = fmt.Fprintf(connection, "%s %s HTTP/1.1\r\nHost: medley\r\nAuthorization: Bearer %s\r\n%s", method, path, c.token, remainder)
 	require.NoError(c.t, err)
+	return connection
+}
+
+// sendHeaderOnly announces a body of contentLength bytes and never sends it. It returns the status of
+// the first response, which is 100 Continue once a handler waits for the body.
+func (c *client) sendHeaderOnly(path string, contentLength int) int {
+	connection := c.writeRawRequest("POST", path, fmt.Sprintf(
+		"Expect: 100-continue\r\nContent-Type: multipart/form-data; boundary=part\r\nContent-Length: %d\r\n\r\n", contentLength))
 	httpResponse, err := http.ReadResponse(bufio.NewReader(connection), nil)
 	require.NoError(c.t, err)
 	return httpResponse.StatusCode
@@ -91,6 +97,22 @@ func TestUploadConcurrency_Refuses65thFileOfProcess(t *testing.T) {
 	}
 
 	assert.Equal(t, http.StatusTooManyRequests, f.createGuest().sendHeaderOnly("/uploads", 1<<20))
+}
+
+func TestExportConcurrency_RefusesThirdExportOfUser(t *testing.T) {
+	f := newFixture(t)
+	guest := f.createGuest()
+	tx, err := openPool(t, f.Pool.Config().ConnString()).Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { require.NoError(t, tx.Rollback(t.Context())) }()
+	_, err = tx.Exec(t.Context(), `LOCK TABLE scans`) // Blocks every export.
+	require.NoError(t, err)
+	for range 2 {
+		guest.writeRawRequest("GET", "/account/export", "Connection: close\r\n\r\n")
+	}
+	f.waitUntil(func() bool { return f.countRows(`pg_locks WHERE relation = 'scans'::regclass AND NOT granted`) == 2 })
+
+	assert.Equal(t, api.ErrorCodeRateLimited, guest.send("GET", "/account/export", nil).getError().Code)
 }
 
 func TestUploadRate_Allows300AnHour(t *testing.T) {

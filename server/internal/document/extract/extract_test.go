@@ -41,9 +41,9 @@ func createPPTX(t testing.TB, firstSlide string) []byte {
 	})
 }
 
-func createXLSX(t testing.TB) []byte {
+func createXLSX(t testing.TB, firstCell string) []byte {
 	workbook := excelize.NewFile()
-	require.NoError(t, workbook.SetSheetRow("Sheet1", "A3", &[]any{"Tart", 0.125, time.Date(2024, 3, 15, 0, 0, 0, 0, time.UTC)}))
+	require.NoError(t, workbook.SetSheetRow("Sheet1", "A3", &[]any{firstCell, 0.125, time.Date(2024, 3, 15, 0, 0, 0, 0, time.UTC)}))
 	for cell, numberFormat := range map[string]int{"B3": 10, "C3": 14} {
 		style, err := workbook.NewStyle(&excelize.Style{NumFmt: numberFormat})
 		require.NoError(t, err)
@@ -95,7 +95,11 @@ func TestReadContent_ReadsSlidesInPresentationOrderWithNotes(t *testing.T) {
 }
 
 func TestReadContent_FormatsCellValues(t *testing.T) {
-	assert.Equal(t, []string{"Sheet1\nTart\t12.50%\t2024-03-15"}, readPages(t, createXLSX(t)))
+	assert.Equal(t, []string{"Sheet1\nTart\t12.50%\t2024-03-15"}, readPages(t, createXLSX(t, "Tart")))
+}
+
+func TestReadContent_KeepsCellWithLineBreakInItsRow(t *testing.T) {
+	assert.Equal(t, []string{"Sheet1\nPlum tart slice\t12.50%\t2024-03-15"}, readPages(t, createXLSX(t, "Plum\ntart\tslice")))
 }
 
 func TestReadContent_DecodesText(t *testing.T) {
@@ -179,7 +183,7 @@ func FuzzReadContent(f *testing.F) {
 	f.Add([]byte("\xFF\xFEh\x00\x00\x00"))
 	f.Add(samplefile.CreateDOCX(f, formatParagraph("Text"), ""))
 	f.Add(createPPTX(f, formatParagraph("Text")))
-	f.Add(createXLSX(f))
+	f.Add(createXLSX(f, "Text"))
 	f.Fuzz(checkTextOrRefusal)
 }
 

@@ -9,6 +9,9 @@ import (
 	"github.com/xuri/excelize/v2"
 )
 
+// cellSeparatorReplacer keeps a cell's own line breaks and tabs from starting a row or a column.
+var cellSeparatorReplacer = strings.NewReplacer("\r\n", " ", "\r", " ", "\n", " ", "\t", " ")
+
 // readSheets returns each sheet as its name and its rows of formatted, tab-separated values.
 func readSheets(ctx context.Context, file []byte) (sheets []string, err error) {
 	// excelize indexes its tables with numbers from the file, and panics on some invalid ones.
@@ -55,6 +58,9 @@ func readRows(ctx context.Context, workbook *excelize.File, sheetName string, bu
 		cells, err := rows.Columns()
 		if err != nil {
 			return "", err
+		}
+		for index, cell := range cells {
+			cells[index] = cellSeparatorReplacer.Replace(cell)
 		}
 		line := strings.TrimRight(strings.Join(cells, "\t"), "\t ")
 		if err := budget.addText(line); err != nil {

@@ -13,6 +13,8 @@ const STOP_COMMAND = new RegExp(`^(?:(?:${FILLER}) )*(?:${STOP_PHRASE})(?: (?:${
 const WORD = /[\u4E00-\u9FFF]|[a-z\d\u00C0-\u024F]+/g;
 /** A shorter repetition can be an answer, as in "coffee" after "Tea or coffee?". */
 const MIN_ECHO_WORD_COUNT = 3;
+/** Ends the words that precede "the short one" in "The long one or the short one?". */
+const BEFORE_LAST_CHOICE = / (?:or|o|还 是|或 者) $/;
 /** Recognition lags speech, so the newest heard word can be an echo of the current or the previous sentence. */
 const RECENT_SENTENCE_COUNT = 2;
 
@@ -58,9 +60,17 @@ export function containsUserStop(heardText: string, spokenSentences: string[]): 
   return false;
 }
 
-/** Reports whether heardText only repeats the end of spokenSentences. */
+/** Reports whether all of heardText is a stop command, such as "para", whose words no recent sentence has. */
+export function isUnspokenStopCommand(heardText: string, spokenSentences: string[]): boolean {
+  const recentText = splitWords(spokenSentences.slice(-RECENT_SENTENCE_COUNT).join(' ')).join(' ');
+  return isStopCommand(heardText) && !recentText.includes(splitWords(heardText).join(' '));
+}
+
+/** Reports whether heardText only repeats the end of spokenSentences, and is not the last choice of a question. */
 export function isEcho(heardText: string, spokenSentences: string[]): boolean {
   const heardWords = splitWords(heardText);
   const spokenText = splitWords(spokenSentences.join(' ')).join(' ');
-  return heardWords.length >= MIN_ECHO_WORD_COUNT && spokenText.endsWith(heardWords.join(' '));
+  const repetition = heardWords.join(' ');
+  if (heardWords.length < MIN_ECHO_WORD_COUNT || !spokenText.endsWith(repetition)) return false;
+  return !BEFORE_LAST_CHOICE.test(spokenText.slice(0, -repetition.length));
 }

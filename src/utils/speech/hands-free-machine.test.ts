@@ -107,6 +107,9 @@ describe('speaking', () => {
     ['Get off at the next stop.', 'get off stop', 'idle'],
     ['Get off at the next stop.', 'get off at the next stop stop', 'idle'],
     ['今天天气很好。', '今天停', 'idle'],
+    ['Toma el tranvía.', 'Para, por favor', 'idle'],
+    ['Para llegar, toma el tranvía.', 'para', 'speaking'],
+    ['今天天气很好。', '别说了', 'idle'],
     ['Take the tram.', 'take hey medley', 'listening'],
   ])('while saying "%s", hearing "%s" gives the phase %s', (sentence, heardText, expectedPhase) => {
     expect(reduceEvents(...createSpeakingEvents(sentence), createResult(heardText)).phase).toBe(expectedPhase);
@@ -136,6 +139,29 @@ describe('speaking', () => {
     const events = [...createSpeakingEvents('Get off at the next stop.'), REPLY_END];
 
     expect(reduceEvents(...events, createResult('the next stop'), SILENCE).turn).toBeUndefined();
+  });
+
+  it('answers the words of an echo when the user repeats them', () => {
+    const utterance = [createResult('the next stop'), SILENCE];
+
+    const state = reduceEvents(
+      ...createSpeakingEvents('Get off at the next stop.'),
+      REPLY_END,
+      ...utterance,
+      ...utterance,
+    );
+
+    expect(state.turn).toEqual({ command: 'The next stop' });
+  });
+
+  it.each([
+    ['The long one or the short one?', 'The short one'],
+    ['¿Quieres la larga o la versión corta?', 'La versión corta'],
+    ['要蓝色的还是红色的？', '红色的'],
+  ])('takes the last choice of "%s" as an answer', (question, command) => {
+    const state = reduceEvents(...createSpeakingEvents(question), REPLY_END, createResult(command), SILENCE);
+
+    expect(state.turn).toEqual({ command });
   });
 
   it('does not listen for a follow-up while muted', () => {

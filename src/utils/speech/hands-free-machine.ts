@@ -1,5 +1,5 @@
 // The hands-free conversation as a pure reducer. state/voice/controller.ts performs what each state implies.
-import { containsUserStop, findWakePhraseEnd, isEcho, isStopCommand } from './commands';
+import { containsUserStop, findWakePhraseEnd, isEcho, isStopCommand, isUnspokenStopCommand } from './commands';
 import {
   capitalizeTranscript,
   EMPTY_TRANSCRIPT,
@@ -98,7 +98,7 @@ function startTurn(state: HandsFreeState, turn: Turn): HandsFreeState {
   return { ...enterPhase(state, 'thinking'), turn, turnCount: state.turnCount + 1, spokenSentences: [] };
 }
 
-/** Outside the listening phase, only the wake phrase and a stop word have an effect. */
+/** Outside the listening phase, only the wake phrase and an interruption have an effect. */
 function detectCommand(state: HandsFreeState, transcript: Transcript): HandsFreeState {
   const text = getTranscriptText(transcript);
   const isWakePhraseEcho = state.turn && findWakePhraseEnd(state.spokenSentences.join(' ')) !== undefined;
@@ -109,8 +109,14 @@ function detectCommand(state: HandsFreeState, transcript: Transcript): HandsFree
       transcript,
     );
   }
-  if (state.turn) return containsUserStop(text, state.spokenSentences) ? enterPhase(state, 'idle') : state;
+  if (state.turn) return isInterruption(state, text) ? enterPhase(state, 'idle') : state;
   return text.length > MAX_TRANSCRIPT_LENGTH ? enterPhase(state, 'idle') : state;
+}
+
+function isInterruption({ phase, spokenSentences }: HandsFreeState, heardText: string): boolean {
+  if (containsUserStop(heardText, spokenSentences)) return true;
+  // While thinking, a word such as "para" can be the continuation of a question after a pause.
+  return phase === 'speaking' && isUnspokenStopCommand(heardText, spokenSentences);
 }
 
 function extendCommand(state: HandsFreeState, transcript: Transcript): HandsFreeState {
@@ -128,6 +134,7 @@ function extendCommand(state: HandsFreeState, transcript: Transcript): HandsFree
 function endCommand(state: HandsFreeState): HandsFreeState {
   const command = getTranscriptText(state.transcript).trim();
   if (command === '' || isStopCommand(command)) return enterPhase(state, 'idle');
-  if (isEcho(command, state.spokenSentences)) return enterPhase(state, 'listening');
+  // An echo occurs once, so the same words a second time are the user's.
+  if (isEcho(command, state.spokenSentences)) return { ...enterPhase(state, 'listening'), spokenSentences: [] };
   return startTurn(state, { command });
 }

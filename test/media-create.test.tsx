@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { ErrorResponse, FakeEventStream } from './support/fake-api';
-import { advanceTime, pressButton, selectRadio } from './support/interactions';
+import { advanceTime, changeAppState, pressButton, selectRadio } from './support/interactions';
 import { createJob, createMediaApi, JOB_ID, MEDIA_MODELS } from './support/media-api';
 import { renderApp } from './support/render-app';
 
@@ -77,6 +78,29 @@ it('acknowledges a job that the server accepted', async () => {
   expect(await screen.findByText('Started. Follow it under Recent.')).toBeOnTheScreen();
 });
 
+it('creates one job for a double tap', async () => {
+  const { api } = await renderCreate();
+  await typePrompt('Mountains');
+  await pressButton(/^Create ·/);
+  await advanceTime(200);
+
+  await pressButton(/^Create ·/);
+
+  await advanceTime(200);
+  expect(api.listRequests('POST /jobs')).toHaveLength(1);
+});
+
+it('creates the same prompt again after a pause', async () => {
+  const { api } = await renderCreate();
+  await typePrompt('Mountains');
+  await pressButton(/^Create ·/);
+  await advanceTime(1000);
+
+  await pressButton(/^Create ·/);
+
+  await waitFor(() => expect(api.listRequests('POST /jobs')).toHaveLength(2));
+});
+
 it('repeats the id of a request whose response was lost', async () => {
   const api = createMediaApi().on('POST /jobs', () => new ErrorResponse(500, 'internal_error'));
   await renderCreate(api);
@@ -129,17 +153,35 @@ it('explains a cancellation that came after the start', async () => {
   expect(await screen.findByText(/already started/)).toBeOnTheScreen();
 });
 
-it('stops a recording before the 60 s limit', async () => {
-  await renderCreate();
-  await selectRadio('Music');
-  await pressButton('Add a sample');
-  await pressButton(/Record a sample/);
-  await pressButton('Start recording');
-  await screen.findByText('Recording…');
+describe('recording', () => {
+  beforeEach(async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    await renderCreate();
+    await selectRadio('Music');
+    await pressButton('Add a sample');
+    await pressButton(/Record a sample/);
+    await pressButton('Start recording');
+    await screen.findByText('Recording…');
+  });
 
-  await advanceTime(59_000);
+  it('stops before the 60 s limit', async () => {
+    await advanceTime(59_000);
 
-  expect(await screen.findByRole('button', { name: 'Play the sample' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Play the sample' })).toBeOnTheScreen();
+  });
+
+  it('is kept when the dialog is dismissed', async () => {
+    await pressButton('Dismiss');
+
+    expect(await screen.findByRole('button', { name: 'Play the sample' })).toBeOnTheScreen();
+  });
+
+  it('is kept when the app moves to the background', async () => {
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect(await screen.findByRole('button', { name: 'Play the sample' })).toBeOnTheScreen();
+  });
 });
 
 it('explains a denied microphone', async () => {

@@ -6,7 +6,7 @@ import { BackHandler, RefreshControl } from 'react-native';
 
 import type { LibraryItem } from '@/services/api/generated';
 
-import { pressButton, selectRadio } from './support/interactions';
+import { pressButton, pressButtonTwice, selectRadio } from './support/interactions';
 import { createJob, createMediaApi, FILE_URL, JOB_ID, UPLOAD } from './support/media-api';
 import { simulateAndroid } from './support/platform';
 import { renderApp } from './support/render-app';
@@ -39,6 +39,16 @@ it('loads the next page at the end of the grid', async () => {
   await renderApp({ api, initialUrl: '/library' });
 
   expect(await screen.findByText('The lease runs twelve months.')).toBeOnTheScreen();
+});
+
+it('opens one screen for a double tap on a tile', async () => {
+  const api = createMediaApi([createJob()]).on('GET /library', () => ({ items: [createLibraryItem({ id: JOB_ID })] }));
+  const { getPathname } = await renderApp({ api, initialUrl: '/library' });
+  await pressButtonTwice(/^Hills/);
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(getPathname()).toBe('/library'));
 });
 
 it('downloads with a new signature when the cached one has expired', async () => {

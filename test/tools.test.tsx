@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 
-import type { Document, ToolRun } from '@/services/api/generated';
+import type { Document, PhotoAnalysis, ToolRun } from '@/services/api/generated';
 import type { Camera } from '@/services/camera';
 
 import { ErrorResponse, FakeEventStream } from './support/fake-api';
-import { pressButton, selectRadio } from './support/interactions';
+import { pressButton, pressButtonTwice, selectRadio } from './support/interactions';
 import { createApi, renderApp } from './support/render-app';
 
 const RUN: ToolRun = {
@@ -29,6 +29,15 @@ const DOCUMENT: Document = {
   text: 'Rent is due.',
   pageCount: 3,
   scannedPages: [],
+};
+const ANALYSIS: PhotoAnalysis = {
+  id: randomUUID(),
+  modelId: 'iris',
+  photo: { id: randomUUID(), url: 'https://medley.test/files/photo.jpg' },
+  summary: 'A waterfall.',
+  labels: [],
+  creditsCharged: 4,
+  createdAt: new Date().toISOString(),
 };
 const PHOTO = { uri: 'file:///page.jpg', name: 'photo.jpg', mimeType: 'image/jpeg', width: 4, height: 3 };
 
@@ -273,6 +282,46 @@ describe('result', () => {
     await pressButton('Continue in chat');
 
     expect(await screen.findByText(/only the result is attached/)).toBeOnTheScreen();
+  });
+
+  it('opens one chat for a double tap on Continue in chat', async () => {
+    const { api, getPathname } = await renderResult({});
+    api.on('POST /tools/runs/*/attachments', () => ({ items: [], isSourceOmitted: false }));
+    await pressButtonTwice('Continue in chat');
+    await waitFor(() => expect(getPathname()).toMatch(/^\/chat/));
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(getPathname()).toBe(`/results/${RUN.id}`));
+  });
+
+  it('opens one chat for a double tap on Write about this', async () => {
+    const api = createToolsApi().on('GET /analyses/*', () => ANALYSIS);
+    const { getPathname } = await renderApp({ initialUrl: `/analyses/${ANALYSIS.id}`, api });
+    const button = await screen.findByRole('button', { name: 'Write about this' });
+    fireEvent.press(button);
+    const chatPathname = getPathname();
+
+    fireEvent.press(button);
+
+    expect(getPathname()).toBe(chatPathname);
+  });
+
+  it('stops showing progress for a run that another device deleted', async () => {
+    const { api } = await renderResult(RUNNING_RUN);
+    await screen.findByText('1 of 4');
+
+    api.on('GET /tools/runs/*', () => new ErrorResponse(404, 'not_found'));
+
+    expect(await screen.findByText('It may have been deleted on another device.')).toBeOnTheScreen();
+  });
+
+  it('explains an analysis that another device deleted', async () => {
+    const api = createToolsApi().on('GET /analyses/*', () => new ErrorResponse(404, 'not_found'));
+
+    await renderApp({ initialUrl: `/analyses/${ANALYSIS.id}`, api });
+
+    expect(await screen.findByText('It may have been deleted on another device.')).toBeOnTheScreen();
   });
 
   it('deletes a result after confirmation', async () => {

@@ -1,14 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState, type AppStateStatus } from 'react-native';
 
-import { pressButton } from './support/interactions';
+import { changeAppState, pressButton } from './support/interactions';
 import { renderVoice } from './support/render-voice';
-
-async function changeAppState(status: AppStateStatus) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([name, listener]) => name === 'change' && listener(status)));
-}
 
 it('closes the microphone on mute', async () => {
   const { recognizer } = await renderVoice();

@@ -47,6 +47,18 @@ test('create forms', async ({ page, guest: _guest }) => {
   await captureScreen(page, 'create/sound');
 });
 
+test('create without models', async ({ page, guest: _guest }) => {
+  await stallRequests(page, '/models');
+  await page.goto('/create');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'create/loading');
+
+  await page.route(`${API_URL}/models`, (route) => route.fulfill({ json: { items: [] } }));
+  await page.reload();
+  await expect(page.getByText('Not available yet')).toBeVisible();
+  await captureScreen(page, 'create/unavailable');
+});
+
 test('job cards', async ({ page, guest }) => {
   await completeJob(guest, 'image', 'Desert sunrise');
   await completeJob(guest, 'sfx', 'Thunder far away [refuse]');

@@ -91,6 +91,14 @@ test('progress and failures', async ({ page, guest: _guest }) => {
   await captureScreen(page, 'tools/import-refused');
 });
 
+test('text that is too long', async ({ page, guest: _guest }) => {
+  await openTool(page, 'Translate');
+  const buffer = Buffer.from('The night train leaves at ten. '.repeat(7000));
+  await chooseFiles(page, 'Import', [{ name: 'Novel.txt', mimeType: 'text/plain', buffer }]);
+  await expect(page.getByRole('button', { name: 'Summarize instead' })).toBeInViewport();
+  await captureScreen(page, 'tools/too-long');
+});
+
 test('camera and analysis', async ({ page, guest: _guest }) => {
   await openTool(page, 'Summarize');
   await pressButton(page, 'Scan');

@@ -13,6 +13,7 @@ import { creationActions } from '@/state/create/slice';
 import { modelsQuery } from '@/state/queries';
 
 import { CreateForm } from './CreateForm';
+import { CreateSkeleton } from './CreateSkeleton';
 import { KindSwitcher } from './KindSwitcher';
 import { RecentJobs } from './RecentJobs';
 
@@ -48,7 +49,7 @@ export function CreateScreen() {
           <RecentJobs />
         </ScrollContent>
       ) : (
-        <QueryFallback query={catalog} />
+        <QueryFallback query={catalog} skeleton={<CreateSkeleton />} />
       )}
     </Screen>
   );

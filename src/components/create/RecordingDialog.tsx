@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -45,6 +46,7 @@ export function RecordingDialog({ onRecorded, onClose }: RecordingDialogProps) {
   }
 
   async function finishRecording() {
+    if (isBusy) return;
     setIsBusy(true);
     await recorderRef.current?.stop().then(audioSamples.exportRecording).then(onRecorded, showRecordingFailure);
     onClose();
@@ -56,11 +58,18 @@ export function RecordingDialog({ onRecorded, onClose }: RecordingDialogProps) {
     onClose();
   }
 
-  const finishAtLimit = useEffectEvent(finishRecording);
+  const finishAutomatically = useEffectEvent(finishRecording);
   useEffect(() => {
     if (!isRecording) return undefined;
-    const timer = setTimeout(() => void finishAtLimit(), STOP_AFTER_MS);
-    return () => clearTimeout(timer);
+    const timer = setTimeout(() => void finishAutomatically(), STOP_AFTER_MS);
+    // The system pauses the recorder in the background, while the elapsed time would continue.
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'background') void finishAutomatically();
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, [isRecording]);
 
   return (
@@ -69,7 +78,8 @@ export function RecordingDialog({ onRecorded, onClose }: RecordingDialogProps) {
       title={t(isRecording ? 'create.sample.recordingNow' : 'create.sample.record')}
       message={t('create.sample.recordHint', { seconds: MAX_SAMPLE_SECONDS })}
       isDestructive={isRecording}
-      onClose={discardRecording}
+      // The back button and a tap beside the dialog keep what was recorded.
+      onClose={isRecording ? finishRecording : discardRecording}
     >
       <audioSamples.Recorder ref={recorderRef} />
       <AppText variant="display" align="center">

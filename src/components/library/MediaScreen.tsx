@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card, RowCard } from '@/components/common/Card';
-import { EmptyState } from '@/components/common/EmptyState';
 import { navigateBack, StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
@@ -22,10 +21,10 @@ import { createJobQuery, jobsQuery } from '@/state/create/jobs';
 import { formatDate } from '@/utils/dates';
 import { getMediaKind } from '@/utils/media';
 
+import { DeletedItemScreen } from './DeletedItemScreen';
 import { MediaView } from './MediaView';
 
 export function MediaScreen() {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const queryClient = useQueryClient();
   const query = useQuery({
@@ -38,18 +37,10 @@ export function MediaScreen() {
   if (job?.outputUrl && !isDeleted) {
     return <MediaDetail job={job} url={job.outputUrl} isRefreshing={query.isFetching} onRefresh={query.refetch} />;
   }
+  if (job || isDeleted) return <DeletedItemScreen />;
   return (
     <Screen header={<StackHeader />}>
-      {job || isDeleted ? (
-        <EmptyState
-          icon="image-off-outline"
-          title={t('common.notFoundTitle')}
-          message={t('library.media.gone')}
-          action={{ label: t('common.goBack'), onPress: navigateBack }}
-        />
-      ) : (
-        <QueryFallback query={query} />
-      )}
+      <QueryFallback query={query} />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { selectOperation, selectUnseenRunIds } from '@/state/tools/slice';
 
 import { ToolForm } from './form/ToolForm';
 import { InputCard } from './input/InputCard';
+import { InputProblemNotice } from './input/InputProblemNotice';
 import { OperationPicker } from './OperationPicker';
 import { UnseenRunCard } from './UnseenRunCard';
 
@@ -40,6 +41,7 @@ export function ToolsScreen() {
     >
       <ScrollContent>
         <OperationPicker operation={operation} />
+        {form.problem && <InputProblemNotice operation={operation} problem={form.problem} />}
         {unseenRunIds.map((runId) => (
           <UnseenRunCard key={runId} runId={runId} />
         ))}

@@ -7,7 +7,7 @@ import { RowCard } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { sizes } from '@/constants/tokens';
 import { OPERATION_ICONS } from '@/constants/tools';
-import { openResult } from '@/hooks/tools/use-tool-form';
+import { openResult } from '@/hooks/library/navigation';
 import { useAppDispatch } from '@/hooks/use-store';
 import { getFailureCode } from '@/services/api/failure';
 import { createToolRunQuery } from '@/state/tools/queries';

@@ -41,7 +41,7 @@ export function HandsFreeScreen() {
         icon="tune-variant"
         label={t('voice.settings.open')}
         color="onSurface"
-        onPress={() => router.push('/settings/voice')}
+        onPress={() => router.navigate('/settings/voice')}
       />
     </View>
   );

@@ -30,7 +30,7 @@ export function VoiceSection() {
           icon="account-voice"
           title={t('voice.settings.voice')}
           description={voice?.name[i18n.language] ?? voice?.name.en}
-          onPress={() => router.push('/settings/voice')}
+          onPress={() => router.navigate('/settings/voice')}
         />
         <SpeechRateRow speechRate={settings.speechRate} />
         <WakePhraseRow isEnabled={settings.wakeWordEnabled} />

@@ -24,10 +24,17 @@ import { isModelLocked } from '../use-models';
 import { useCheckAccess } from '../use-paywall';
 import { useAppDispatch, useAppSelector, useAppStore } from '../use-store';
 
+const DOUBLE_TAP_MS = 700;
+
 const valuesSchema = zJobParams.extend({ prompt: z.string(), modelId: z.string().optional() });
 
 function getMaxPromptLength(model: ModelInfo): number {
   return model.maxPromptLength ?? MAX_PROMPT_LENGTH;
+}
+
+/** The server can accept a job between the two taps of a double tap, and the prompt stays in the form. */
+function isDoubleTap(lastSubmission: { isSuccess: boolean; submittedAt: number }): boolean {
+  return lastSubmission.isSuccess && Date.now() - lastSubmission.submittedAt < DOUBLE_TAP_MS;
 }
 
 /** The form of one kind of media, which saves its draft on every change. */
@@ -88,6 +95,7 @@ export function useCreateForm(kind: MediaKind, models: [ModelInfo, ...ModelInfo[
   });
 
   function submitValues({ size }: CreateFormValues) {
+    if (isDoubleTap(submission)) return;
     Keyboard.dismiss();
     if (!checkAccess([model], cost)) return;
     const type = kind === 'image' && input ? 'image_edit' : kind;

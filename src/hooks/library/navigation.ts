@@ -3,7 +3,11 @@ import { router } from 'expo-router';
 import type { LibraryItem } from '@/services/api/generated';
 
 export function openMedia(id: string) {
-  router.push({ pathname: '/media/[id]', params: { id } });
+  router.navigate({ pathname: '/media/[id]', params: { id } });
+}
+
+export function openResult(id: string) {
+  router.navigate({ pathname: '/results/[id]', params: { id } });
 }
 
 export function openLibraryItem({ id, type }: LibraryItem) {
@@ -15,9 +19,9 @@ export function openLibraryItem({ id, type }: LibraryItem) {
     case 'sfx':
       return openMedia(id);
     case 'analysis':
-      return router.push({ pathname: '/analyses/[id]', params: { id } });
+      return router.navigate({ pathname: '/analyses/[id]', params: { id } });
     default:
-      return router.push({ pathname: '/results/[id]', params: { id } });
+      return openResult(id);
   }
 }
 

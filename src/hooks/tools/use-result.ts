@@ -91,19 +91,25 @@ export function useResultActions(run: ToolRun, { segments, rejectedIndexes }: Re
       const body = { sourceName, resultName, resultText: formatResult() };
       return (await createToolAttachments({ path: { id: run.id }, body })).data;
     },
-    onSuccess({ items, isSourceOmitted }) {
-      const attachments = items.map((item) => ({ ...item, kind: 'document' as const }));
-      startChat({ prompt: { attachments }, modelId: run.modelId });
-      if (isSourceOmitted) showSnackbar({ message: t('tools.result.sourceOmitted') });
-    },
     onError: showFailure,
   });
+
+  function continueInChat() {
+    // Unlike the mutation's own onSuccess, this runs only for the latest tap, and not after the screen has closed.
+    continuation.mutate(undefined, {
+      onSuccess({ items, isSourceOmitted }) {
+        const attachments = items.map((item) => ({ ...item, kind: 'document' as const }));
+        startChat({ prompt: { attachments }, modelId: run.modelId });
+        if (isSourceOmitted) showSnackbar({ message: t('tools.result.sourceOmitted') });
+      },
+    });
+  }
 
   return {
     resultText: formatResult(),
     copyResult: () => void copyText(formatResult()),
     shareResult,
-    continueInChat: () => continuation.mutate(),
+    continueInChat,
     isContinuing: continuation.isPending,
   };
 }

@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { createEstimateQuery, startToolRun } from '@/state/tools/queries';
 import { selectToolInput, selectToolOptions, toolActions, type ToolInput, type ToolOptions } from '@/state/tools/slice';
 import { countCharacters } from '@/utils/text';
 
+import { openResult } from '../library/navigation';
 import { useAccount } from '../use-account';
 import { useDebouncedValue } from '../use-debounced-value';
 import { useShowFailure } from '../use-failure';
@@ -27,9 +27,7 @@ import { useAppDispatch, useAppSelector, useAppStore } from '../use-store';
 
 const ESTIMATE_DELAY_MS = 400;
 
-export function openResult(id: string) {
-  router.navigate({ pathname: '/results/[id]', params: { id } });
-}
+export type InputProblem = 'tooLong' | 'expired';
 
 /** The options, price and Run action of `operation`. Each operation remembers its own options. */
 export function useToolForm(operation: ToolOperation) {
@@ -160,8 +158,8 @@ function buildRequest(operation: ToolOperation, { text, document }: ToolInput, o
   };
 }
 
-function findInputProblem(error: unknown) {
+function findInputProblem(error: unknown): InputProblem | undefined {
   const code = getFailureCode(error);
-  if (code === 'character_limit_exceeded' || code === 'payload_too_large') return 'tooLong' as const;
-  return code === 'not_found' ? ('expired' as const) : undefined;
+  if (code === 'character_limit_exceeded' || code === 'payload_too_large') return 'tooLong';
+  return code === 'not_found' ? 'expired' : undefined;
 }

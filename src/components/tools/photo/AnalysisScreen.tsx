@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
@@ -7,7 +7,9 @@ import { Button } from '@/components/common/Button';
 import { StackHeader } from '@/components/common/Header';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen, ScrollContent } from '@/components/common/Screen';
+import { DeletedItemScreen } from '@/components/library/DeletedItemScreen';
 import { useStartChat } from '@/hooks/chat/use-start-chat';
+import { getFailureCode } from '@/services/api/failure';
 import { deletePhotoAnalysis, type PhotoAnalysis } from '@/services/api/generated';
 import { createAnalysisQuery } from '@/state/tools/queries';
 
@@ -20,16 +22,20 @@ export function AnalysisScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const startChat = useStartChat();
+  const isFocused = useIsFocused();
   const query = useQuery(createAnalysisQuery(id));
   const analysis = query.data;
 
   function writeAboutPhoto({ photo, modelId }: PhotoAnalysis) {
+    // The second tap of a double tap arrives during the transition, and would open a second chat.
+    if (!isFocused) return;
     startChat({
       prompt: { text: t('tools.analysis.writePrompt'), attachments: [{ ...photo, kind: 'image' }] },
       modelId,
     });
   }
 
+  if (getFailureCode(query.error) === 'not_found') return <DeletedItemScreen />;
   if (!analysis) {
     return (
       <Screen header={<StackHeader title={t('tools.analysis.resultTitle')} />}>

@@ -7,7 +7,9 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { navigateBack, StackHeader } from '@/components/common/Header';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { Screen } from '@/components/common/Screen';
+import { DeletedItemScreen } from '@/components/library/DeletedItemScreen';
 import { useAppDispatch } from '@/hooks/use-store';
+import { getFailureCode } from '@/services/api/failure';
 import type { ToolRun } from '@/services/api/generated';
 import { createToolRunQuery } from '@/state/tools/queries';
 import { toolActions } from '@/state/tools/slice';
@@ -26,6 +28,7 @@ export function ResultScreen() {
     if (hasEnded) dispatch(toolActions.runSeen(id));
   }, [hasEnded, id, dispatch]);
 
+  if (getFailureCode(query.error) === 'not_found') return <DeletedItemScreen />;
   if (!run) {
     return (
       <Screen header={<StackHeader />}>

@@ -103,6 +103,18 @@ test('a question for a locked model goes to the model chosen next', async ({ gue
   await expectHeading(watch, 'Iris');
 });
 
+test('the watch says why a question got no reply', async ({ guest, watch }) => {
+  await guest.setBalance(0);
+  await pairWatch(watch, guest);
+  await watch.goto('/listen');
+
+  await askByVoice(watch, QUESTION);
+
+  await expect
+    .poll(async () => (await listUtterances(watch)).map(({ text }) => text))
+    .toEqual(['Out of credits', 'Add credits on your phone']);
+});
+
 test('a question whose reply failed can go to another model', async ({ guest, watch }) => {
   await pairWatch(watch, guest);
   await failNextRequest(watch, '/chat');

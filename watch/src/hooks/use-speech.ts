@@ -76,10 +76,10 @@ export function useSpokenReply(prompt: Prompt) {
   return { ...state, stop: () => replyRef.current?.stop() };
 }
 
-/** Reads a stored reply aloud, until it ends, is toggled off or the screen closes. */
-export function useReadAloud(markdown: string) {
+/** Reads `markdown` aloud, until it ends, is toggled off or the screen closes. */
+export function useReadAloud(markdown: string, { startsOnMount = false } = {}) {
   const getSpeaker = useGetSpeaker();
-  const [isReading, setIsReading] = useState(false);
+  const [isReading, setIsReading] = useState(startsOnMount);
   useKeepScreenOn(isReading);
 
   const startQueue = useEffectEvent(() => {

@@ -9,6 +9,7 @@ import type { FailureCode } from '@/services/api/failure';
 import { ModelsScreen } from './ModelsScreen';
 import { ModelButton, type Action } from '../components/Buttons';
 import { Notice } from '../components/Notice';
+import { useReadAloud } from '../hooks/use-speech';
 import type { Prompt, ReplyFailure } from '../state/spoken-reply';
 
 interface FailureNotice {
@@ -32,13 +33,16 @@ export interface ReplyProps {
   onBack(): void;
 }
 
-/** Keeps the prompt, so that the user never has to repeat it. */
+/** Shows and speaks the failure. It keeps the prompt, so that the user never has to repeat it. */
 export function FailedReply({ prompt, failure, onRetry, onListen, onBack }: ReplyProps & { failure: ReplyFailure }) {
   const { t } = useTranslation();
   const [isChoosingModel, setIsChoosingModel] = useState(false);
   const { name, icon } = FAILURE_NOTICES[failure.code] ?? DEFAULT_FAILURE_NOTICE;
   const model = useModel(prompt.modelId);
   const isModelFailure = name === 'other' || name === 'refused';
+  const title = t(`watch.failures.${name}.title`);
+  const message = t(`watch.failures.${name}.message`);
+  useReadAloud(`${title}\n\n${message}`, { startsOnMount: true });
 
   function retryWithModel(modelId: string) {
     onRetry({ ...prompt, modelId, replyId: failure.isStored ? randomUUID() : prompt.replyId });
@@ -67,8 +71,8 @@ export function FailedReply({ prompt, failure, onRetry, onListen, onBack }: Repl
         isModelFailure && model ? <ModelButton model={model} onPress={() => setIsChoosingModel(true)} /> : undefined
       }
       isError={name === 'other'}
-      title={t(`watch.failures.${name}.title`)}
-      message={t(`watch.failures.${name}.message`)}
+      title={title}
+      message={message}
       action={getAction()}
       onBack={onBack}
     />

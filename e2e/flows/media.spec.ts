@@ -1,20 +1,27 @@
 import { findChromium } from '../../dev/scripts/chromium';
 import { API_URL } from '../support/environment';
-import { disconnectApi, expect, expectBalance, pressButton, reconnectApi, test } from '../support/fixtures';
+import {
+  chooseFiles,
+  disconnectApi,
+  expect,
+  expectBalance,
+  pressButton,
+  reconnectApi,
+  test,
+} from '../support/fixtures';
 import {
   completeJob,
   createSampleFile,
-  FAKE_MICROPHONE_ARGS,
+  FAKE_MEDIA_DEVICE_ARGS,
   measureImageWidth,
   occupyRunningSlots,
   PHOTO_PATH,
-  pickFile,
   selectOption,
   startJob,
   submitPrompt,
 } from '../support/media';
 
-test.use({ launchOptions: { executablePath: findChromium(), args: FAKE_MICROPHONE_ARGS } });
+test.use({ launchOptions: { executablePath: findChromium(), args: FAKE_MEDIA_DEVICE_ARGS } });
 
 test('acceptance check 7: an image goes from queued to succeeded and appears in Library', async ({
   page,
@@ -48,7 +55,7 @@ test('acceptance check 8: a failed video returns its credits', async ({ page, gu
 test('edits a photo', async ({ page, guest: _guest }) => {
   await page.goto('/create');
   await pressButton(page, 'Edit a photo');
-  await pickFile(page, /Choose from your photos/, PHOTO_PATH);
+  await chooseFiles(page, /Choose from your photos/, [PHOTO_PATH]);
   await expect(page.getByText('Photo to edit')).toBeVisible();
 
   await submitPrompt(page, 'Make it winter');
@@ -62,7 +69,7 @@ test('creates music from a sample', async ({ page, guest }) => {
   await page.goto('/create');
   await selectOption(page, 'Music');
   await pressButton(page, 'Add a sample');
-  await pickFile(page, /Choose a file/, createSampleFile(45));
+  await chooseFiles(page, /Choose a file/, [createSampleFile(45)]);
   await expect(page.getByText('The first 30 seconds guide the music.')).toBeVisible();
 
   await submitPrompt(page, 'Calm piano');

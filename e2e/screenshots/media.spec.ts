@@ -2,27 +2,34 @@ import { randomUUID } from 'node:crypto';
 
 import { findChromium } from '../../dev/scripts/chromium';
 import { API_URL } from '../support/environment';
-import { disconnectApi, expect, failRequests, pressButton, stallRequests, test } from '../support/fixtures';
+import {
+  chooseFiles,
+  disconnectApi,
+  expect,
+  failRequests,
+  pressButton,
+  stallRequests,
+  test,
+} from '../support/fixtures';
 import {
   completeJob,
   createSampleFile,
-  FAKE_MICROPHONE_ARGS,
+  FAKE_MEDIA_DEVICE_ARGS,
   occupyRunningSlots,
   PHOTO_PATH,
-  pickFile,
   selectOption,
   submitPrompt,
 } from '../support/media';
 import { captureScreen } from '../support/screenshots';
 
-test.use({ launchOptions: { executablePath: findChromium(), args: FAKE_MICROPHONE_ARGS } });
+test.use({ launchOptions: { executablePath: findChromium(), args: FAKE_MEDIA_DEVICE_ARGS } });
 
 test('create forms', async ({ page, guest: _guest }) => {
   await page.goto('/create');
   await expect(page.getByText('Sketch')).toBeVisible();
   await captureScreen(page, 'create/image');
   await pressButton(page, 'Edit a photo');
-  await pickFile(page, /Choose from your photos/, PHOTO_PATH);
+  await chooseFiles(page, /Choose from your photos/, [PHOTO_PATH]);
   await pressButton(page, 'Golden hour');
   await captureScreen(page, 'create/edit');
 
@@ -38,7 +45,7 @@ test('create forms', async ({ page, guest: _guest }) => {
   await captureScreen(page, 'create/recording');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Add a sample');
-  await pickFile(page, /Choose a file/, createSampleFile(45));
+  await chooseFiles(page, /Choose a file/, [createSampleFile(45)]);
   await pressButton(page, 'Calm piano');
   await expect(page.getByText('Guitar idea.wav')).toBeVisible();
   await captureScreen(page, 'create/music');

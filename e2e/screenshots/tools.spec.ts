@@ -1,16 +1,12 @@
 import { findChromium } from '../../dev/scripts/chromium';
 import { drawPhoto } from '../support/chat';
 import { chooseFiles, disconnectApi, expect, pressButton, stallRequests, test } from '../support/fixtures';
+import { FAKE_MEDIA_DEVICE_ARGS } from '../support/media';
 import { failNextRequest } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 import { drawTextPhoto, getToolInput, importLease, openTool, runTool, setWordLimit } from '../support/tools';
 
-test.use({
-  launchOptions: {
-    executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
-  },
-});
+test.use({ launchOptions: { executablePath: findChromium(), args: FAKE_MEDIA_DEVICE_ARGS } });
 
 test('summarize and find', async ({ page, guest: _guest }) => {
   await openTool(page, 'Summarize');

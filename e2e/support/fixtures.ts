@@ -86,7 +86,7 @@ export interface SampleFile {
 }
 
 /** Presses a button that opens a picker, and answers the picker with `files`. */
-export async function chooseFiles(page: Page, buttonName: string | RegExp, files: SampleFile[]) {
+export async function chooseFiles(page: Page, buttonName: string | RegExp, files: SampleFile[] | string[]) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   await (await fileChooser).setFiles(files);

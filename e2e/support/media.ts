@@ -19,8 +19,8 @@ type JobKind = keyof typeof JOB_DEFAULTS;
 
 export const PHOTO_PATH = 'assets/icon.png';
 
-/** Gives Chromium a microphone that plays a tone. */
-export const FAKE_MICROPHONE_ARGS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+/** Gives Chromium a microphone that plays a tone, and a camera that shows a test pattern. */
+export const FAKE_MEDIA_DEVICE_ARGS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
 
 export function startJob(user: ApiUser, type: JobKind, prompt: string, overrides: Partial<JobRequest> = {}) {
   return user.requestJson<MediaJob>('POST', '/jobs', {
@@ -48,13 +48,6 @@ export async function occupyRunningSlots(user: ApiUser) {
 export function createSampleFile(seconds: number) {
   const tone = Float32Array.from({ length: seconds * WAV_SAMPLE_RATE }, (_, index) => 0.2 * Math.sin(index / 8));
   return { name: 'Guitar idea.wav', mimeType: 'audio/wav', buffer: Buffer.from(encodeWav(tone)) };
-}
-
-/** Presses a button that opens the file picker, and picks file. */
-export async function pickFile(page: Page, buttonName: RegExp, file: string | ReturnType<typeof createSampleFile>) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await chooser).setFiles(file);
 }
 
 export async function selectOption(page: Page, name: string | RegExp) {

@@ -5,27 +5,26 @@ import { createUpload, type Upload } from '@/services/api/generated';
 import type { LocalFile } from '@/services/files';
 import type { Photo, PhotoSource } from '@/services/photo-picker';
 
+import { useExplainDeniedPermission } from './use-denied-permission';
 import { useFeedback } from './use-feedback';
 import { useServices } from './use-services';
 
 /** Returns a function that picks photos. It explains a denied camera or an unreadable photo, and then gives none. */
 export function usePickPhotos(): (source: PhotoSource, maxCount?: number) => Promise<Photo[]> {
   const { t } = useTranslation();
-  const { photoPicker, system } = useServices();
-  const { askConfirmation, showSnackbar } = useFeedback();
+  const { photoPicker } = useServices();
+  const { showSnackbar } = useFeedback();
+  const explainDeniedPermission = useExplainDeniedPermission();
 
   return async (source, maxCount = 1) => {
     const result = await photoPicker.pickPhotos(source, maxCount).catch(() => undefined);
     if (!result) showSnackbar({ message: t('common.photo.unreadable') });
     if (result?.status === 'denied') {
-      const isConfirmed = await askConfirmation({
+      await explainDeniedPermission({
         icon: 'camera-off-outline',
         title: t('common.photo.cameraDeniedTitle'),
         message: t('common.photo.cameraDeniedMessage'),
-        confirmLabel: t('common.openSettings'),
-        cancelLabel: t('common.notNow'),
       });
-      if (isConfirmed) await system.openAppSettings();
     }
     return result?.status === 'picked' ? result.photos : [];
   };

@@ -5,7 +5,7 @@ import { ActionSheet } from '@/components/common/ActionSheet';
 import { Button } from '@/components/common/Button';
 import { MAX_SAMPLE_MEGABYTES, MAX_SAMPLE_SECONDS } from '@/constants/media';
 import type { useSampleUpload } from '@/hooks/create/use-input-upload';
-import { useFeedback } from '@/hooks/use-feedback';
+import { useExplainDeniedPermission } from '@/hooks/use-denied-permission';
 import { useServices } from '@/hooks/use-services';
 
 import { RecordingDialog } from './RecordingDialog';
@@ -18,20 +18,17 @@ interface SampleButtonProps {
 /** Offers to pick or record a sample. */
 export function SampleButton({ upload, isDisabled }: SampleButtonProps) {
   const { t } = useTranslation();
-  const { audioSamples, system } = useServices();
-  const { askConfirmation } = useFeedback();
+  const { audioSamples } = useServices();
+  const explainDeniedPermission = useExplainDeniedPermission();
   const [step, setStep] = useState<'source' | 'recording'>();
 
   async function openRecorder() {
     if (await audioSamples.requestMicrophone()) return setStep('recording');
-    const isConfirmed = await askConfirmation({
+    await explainDeniedPermission({
       icon: 'microphone-off',
       title: t('create.sample.deniedTitle'),
       message: t('create.sample.deniedMessage'),
-      confirmLabel: t('common.openSettings'),
-      cancelLabel: t('common.notNow'),
     });
-    if (isConfirmed) await system.openAppSettings();
   }
 
   return (

@@ -9,6 +9,7 @@ import { getMediaKind, getStoredFileName } from '@/utils/media';
 import { createFileName } from '@/utils/text';
 
 import { useDeleteJob } from '../create/use-job-actions';
+import { useExplainDeniedPermission } from '../use-denied-permission';
 import { useShowFailure } from '../use-failure';
 import { useFeedback } from '../use-feedback';
 import { useUploadFile } from '../use-photos';
@@ -22,9 +23,10 @@ export function useMediaActions(job: MediaJob, url: string, onDeleted: () => voi
   const queryClient = useQueryClient();
   const store = useAppStore();
   const dispatch = useAppDispatch();
-  const { mediaFiles, system } = useServices();
+  const { mediaFiles } = useServices();
   const { askConfirmation, showSnackbar } = useFeedback();
   const showFailure = useShowFailure();
+  const explainDeniedPermission = useExplainDeniedPermission();
   const uploadFile = useUploadFile();
   const deletion = useDeleteJob();
 
@@ -55,15 +57,12 @@ export function useMediaActions(job: MediaJob, url: string, onDeleted: () => voi
     onError: showFailure,
   });
 
-  async function explainDeniedGallery() {
-    const isConfirmed = await askConfirmation({
+  function explainDeniedGallery() {
+    return explainDeniedPermission({
       icon: 'image-off-outline',
       title: t('library.media.deniedTitle'),
       message: t('library.media.deniedMessage'),
-      confirmLabel: t('common.openSettings'),
-      cancelLabel: t('common.notNow'),
     });
-    if (isConfirmed) await system.openAppSettings();
   }
 
   /** Opens Create with draft. It asks first if that would replace a prompt that no job has. */

@@ -6,6 +6,7 @@ import type { RecognitionMode } from '@/services/speech/recognizer';
 import { selectAllowsVendorRecognition, voiceActions } from '@/state/voice/slice';
 import { checkMicrophoneAccess } from '@/state/voice/speech';
 
+import { useExplainDeniedPermission } from '../use-denied-permission';
 import { useFeedback } from '../use-feedback';
 import { useServices } from '../use-services';
 import { useAppDispatch, useAppSelector } from '../use-store';
@@ -15,8 +16,8 @@ const LEVEL_SMOOTHING_MS = 120;
 /** Returns a function that asks for the permission, and resolves to the mode, or to undefined after saying why not. */
 export function useRequestMicrophone(): () => Promise<RecognitionMode | undefined> {
   const { t } = useTranslation();
-  const { system } = useServices();
-  const { askConfirmation, showSnackbar } = useFeedback();
+  const { showSnackbar } = useFeedback();
+  const explainDeniedPermission = useExplainDeniedPermission();
   const dispatch = useAppDispatch();
 
   return async () => {
@@ -26,14 +27,11 @@ export function useRequestMicrophone(): () => Promise<RecognitionMode | undefine
       return undefined;
     }
     if (permission === 'granted') return mode;
-    const opensSettings = await askConfirmation({
+    await explainDeniedPermission({
       icon: 'microphone-off',
       title: t('voice.access.deniedTitle'),
       message: t('voice.access.deniedMessage'),
-      confirmLabel: t('common.openSettings'),
-      cancelLabel: t('common.notNow'),
     });
-    if (opensSettings) await system.openAppSettings();
     return undefined;
   };
 }

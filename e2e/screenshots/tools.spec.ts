@@ -1,16 +1,12 @@
 import { findChromium } from '../../dev/scripts/chromium';
 import { drawPhoto } from '../support/chat';
 import { chooseFiles, disconnectApi, expect, pressButton, stallRequests, test } from '../support/fixtures';
+import { FAKE_MEDIA_DEVICE_ARGS } from '../support/media';
 import { failNextRequest } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 import { drawTextPhoto, getToolInput, importLease, openTool, runTool, setWordLimit } from '../support/tools';
 
-test.use({
-  launchOptions: {
-    executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
-  },
-});
+test.use({ launchOptions: { executablePath: findChromium(), args: FAKE_MEDIA_DEVICE_ARGS } });
 
 test('summarize and find', async ({ page, guest: _guest }) => {
   await openTool(page, 'Summarize');
@@ -89,6 +85,14 @@ test('progress and failures', async ({ page, guest: _guest }) => {
   ]);
   await expect(page.getByText('Can’t import Report.pdf')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'tools/import-refused');
+});
+
+test('text that is too long', async ({ page, guest: _guest }) => {
+  await openTool(page, 'Translate');
+  const buffer = Buffer.from('The night train leaves at ten. '.repeat(7000));
+  await chooseFiles(page, 'Import', [{ name: 'Novel.txt', mimeType: 'text/plain', buffer }]);
+  await expect(page.getByRole('button', { name: 'Summarize instead' })).toBeInViewport();
+  await captureScreen(page, 'tools/too-long');
 });
 
 test('camera and analysis', async ({ page, guest: _guest }) => {

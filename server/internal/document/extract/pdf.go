@@ -158,8 +158,12 @@ func (f pdfFile) readPageText(page requests.Page) (string, error) {
 	if err != nil {
 		return "", err
 	}
+	composedText, err := f.composeAccents(loaded.TextPage, text.Text)
+	if err != nil {
+		return "", err
+	}
 	_, err = f.instance.FPDFText_ClosePage(&requests.FPDFText_ClosePage{TextPage: loaded.TextPage})
-	return strings.TrimSpace(strings.ReplaceAll(text.Text, "\r\n", "\n")), err
+	return strings.TrimSpace(strings.ReplaceAll(composedText, "\r\n", "\n")), err
 }
 
 // isScannedPage reports whether a page shows content that its text layer lacks. A blank page does not.

@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState, BackHandler, Platform } from 'react-native';
 
-import { createConversationsQuery } from '@/state/chat/queries';
+import { createConversationsQuery, createThreadQuery } from '@/state/chat/queries';
 
-import { ErrorResponse, FakeEventStream } from './support/fake-api';
+import { ErrorResponse, FakeEventStream, type FakeApi } from './support/fake-api';
+import { advanceTime, pressButton } from './support/interactions';
 import { createApi, renderApp } from './support/render-app';
-import { pressButton, renderThread, typePrompt } from './support/render-thread';
+import { renderThread, typePrompt } from './support/render-thread';
 import { CONVERSATION_ID, createConversation, createTurn, MODELS } from './support/sample-data';
 
 const PHOTO = { uri: 'file:///photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg', width: 800, height: 600 };
@@ -96,6 +98,99 @@ describe('sending', () => {
     await screen.findByText('That’s no longer available.');
     expect(getPathname()).toBe(`/chat/${CONVERSATION_ID}`);
   });
+});
+
+describe('Stop', () => {
+  async function startReply() {
+    const stream = new FakeEventStream();
+    const api = createApi()
+      .on('POST /chat', () => stream)
+      .on('POST /messages/*/stop', () => '');
+    await renderThread(undefined, api);
+    typePrompt('more');
+    await pressButton('Send');
+    const messages = createTurn({ text: 'more' }, { status: 'streaming' });
+    stream.send('start', { id: messages[0].id, messages });
+    return api;
+  }
+
+  it('ignores the second tap of a double tap on Send', async () => {
+    const api = await startReply();
+
+    await pressButton('Stop');
+
+    expect(api.listRequests('POST /messages/*/stop')).toEqual([]);
+  });
+
+  it('stops the reply a second after Send', async () => {
+    const api = await startReply();
+    await advanceTime(1000);
+
+    await pressButton('Stop');
+
+    expect(api.listRequests('POST /messages/*/stop')).toHaveLength(1);
+  });
+});
+
+describe('a send whose response is lost', () => {
+  /** Makes the server store the next prompt, and close the stream before its start event. */
+  function dropChatResponse(api: FakeApi) {
+    api.on('POST /chat', ({ body }) => {
+      const items = createTurn({ id: body.messageId, text: body.text }, { text: 'Stored answer' });
+      api.on('GET /conversations/*/messages', () => ({ items, conversation: createConversation() }));
+      return new FakeEventStream().close();
+    });
+  }
+
+  async function sendInNewChat(api: FakeApi) {
+    await renderApp({ api });
+    await pressButton('Start a conversation');
+    typePrompt('First question');
+    await pressButton('Send');
+  }
+
+  it('shows the stored reply in a new chat', async () => {
+    const api = createApi();
+    dropChatResponse(api);
+
+    await sendInNewChat(api);
+
+    expect(await screen.findByText('Stored answer')).toBeOnTheScreen();
+  });
+
+  it('removes the stored prompt from the composer', async () => {
+    const { api } = await renderThread();
+    dropChatResponse(api);
+    typePrompt('more');
+
+    await pressButton('Send');
+
+    await screen.findByText('Stored answer');
+    expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue('');
+  });
+
+  it('keeps a new chat and its draft if the server stored nothing', async () => {
+    const api = createApi().on('POST /chat', () => new FakeEventStream().close());
+
+    await sendInNewChat(api);
+    await advanceTime(1000);
+
+    expect(screen.getByText(/Can’t reach Medley/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue('First question');
+  });
+});
+
+it('moves the draft of a chat that is deleted while the Store is above it', async () => {
+  const { api, runtime } = await renderThread();
+  typePrompt('Still there?');
+  await pressButton(/^Balance/);
+  api.on('GET /conversations/*/messages', () => new ErrorResponse(404, 'not_found'));
+  await act(() => runtime.queryClient.invalidateQueries({ queryKey: createThreadQuery(CONVERSATION_ID).queryKey }));
+  await screen.findByText(/^That chat was deleted on another device/);
+
+  act(() => router.back());
+
+  expect(await screen.findByLabelText('Ask anything')).toHaveDisplayValue('Still there?');
 });
 
 describe('sending to a chat that another device deleted', () => {

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { ErrorResponse } from './support/fake-api';
+import { pressButton } from './support/interactions';
 import { createApi, renderApp } from './support/render-app';
-import { pressButton } from './support/render-thread';
 import { createConversation } from './support/sample-data';
 
 it('puts pinned conversations under their own label', async () => {

@@ -7,8 +7,9 @@ import { createThreadQuery } from '@/state/chat/queries';
 import * as dates from '@/utils/dates';
 
 import { FakeEventStream } from './support/fake-api';
+import { pressButton } from './support/interactions';
 import { createApi } from './support/render-app';
-import { pressButton, renderThread, typePrompt } from './support/render-thread';
+import { renderThread, typePrompt } from './support/render-thread';
 import { CONVERSATION_ID, createConversation, createMessage, createTurn } from './support/sample-data';
 
 afterEach(() => jest.restoreAllMocks());

@@ -7,6 +7,7 @@ import {
   createJob,
   listConversations,
   sendSignInEmail,
+  signOut,
   updateConversation,
   verifyEmail,
   type JobRequest,
@@ -26,7 +27,8 @@ const CHATS = [
   { modelId: 'swift', prompts: ['Write a toast for a wedding'] },
   { modelId: 'spark', prompts: ['Is one large pizza more than two small ones? Use the area of a circle.'] },
   { modelId: 'swift', prompts: ['Compare train, plane and car for 600 km'] },
-  { modelId: 'iris', prompts: ['Dinner in 20 minutes', 'Give me three name ideas for a bakery'] },
+  { modelId: 'iris', prompts: ['Dinner in 20 minutes', 'Write a note to thank the friend who taught me this'] },
+  { modelId: 'swift', compareModelId: 'iris', prompts: ['Three name ideas for my bakery'] },
   { modelId: 'spark', prompts: ['How do I debounce a search in TypeScript?'] },
   { modelId: 'scout', prompts: ['What is in the news today?'] },
 ];
@@ -57,7 +59,7 @@ async function signIn() {
   await sendSignInEmail({ body: { email: EMAIL } });
   const inbox = await client.get<{ 200: { items: { text: string }[] } }>({ url: '/dev/mail', query: { to: EMAIL } });
   const code = /\b\d{6}\b/.exec(inbox.data?.items[0]?.text ?? '')?.[0];
-  token = (await verifyEmail({ body: { email: EMAIL, code, deviceName: 'Demo script' } })).data.token;
+  token = (await verifyEmail({ body: { email: EMAIL, code } })).data.token;
 }
 
 function runStream(path: string, body: object) {
@@ -66,11 +68,11 @@ function runStream(path: string, body: object) {
 
 async function createContent() {
   await client.put({ url: '/dev/balance', body: { creditBalance: DEMO_BALANCE } });
-  for (const job of JOBS) await createJob({ body: { ...job, id: randomUUID() } });
   for (const run of TOOL_RUNS) await runStream('/tools/run', { ...run, id: randomUUID() });
-  for (const [index, { modelId, prompts }] of CHATS.entries()) {
+  for (const job of JOBS) await createJob({ body: { ...job, id: randomUUID() } });
+  for (const [index, { prompts, ...models }] of CHATS.entries()) {
     const conversationId = randomUUID();
-    for (const text of prompts) await runStream('/chat', { conversationId, messageId: randomUUID(), modelId, text });
+    for (const text of prompts) await runStream('/chat', { conversationId, messageId: randomUUID(), ...models, text });
     if (index === 0) await updateConversation({ path: { id: conversationId }, body: { isPinned: true } });
   }
 }
@@ -78,6 +80,7 @@ async function createContent() {
 async function seedDemo() {
   await signIn();
   if ((await listConversations()).data.items.length === 0) await createContent();
+  await signOut();
   console.log(`Sign in as ${EMAIL}. The code appears in the terminal of npm run dev.`);
 }
 

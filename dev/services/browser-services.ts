@@ -2,7 +2,6 @@ import { camera } from '@/services/camera';
 import { disabledCrashReporter } from '@/services/crash-reporter';
 import { documentPicker } from '@/services/document-picker';
 import { createHttpTransport } from '@/services/http-transport';
-import { photoPicker } from '@/services/photo-picker';
 import { playback } from '@/services/playback';
 import type { Services } from '@/services/services';
 
@@ -10,6 +9,7 @@ import { browserAudioSamples } from './browser-audio-samples';
 import { askChoiceInBrowser } from './browser-choice';
 import { browserFiles } from './browser-files';
 import { browserMediaFiles } from './browser-media-files';
+import { browserPhotoPicker } from './browser-photo-picker';
 import { browserSecureStorage } from './browser-secure-storage';
 import { browserSystem } from './browser-system';
 import { createBrowserVoiceServices } from './browser-voice';
@@ -27,7 +27,7 @@ export function createBrowserServices(): Services {
     // A browser refuses to play sound before a tap, and the preview's speech is silent too.
     playback: { ...playback, playListeningCue: async () => undefined },
     audioSamples: browserAudioSamples,
-    photoPicker,
+    photoPicker: browserPhotoPicker,
     documentPicker,
     camera,
     ...createBrowserVoiceServices(),

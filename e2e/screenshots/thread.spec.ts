@@ -100,6 +100,14 @@ test('photos and failures', async ({ page, guest: _guest }) => {
   await captureScreen(page, 'chat/failed-offline');
 });
 
+test('denied camera', async ({ page, guest }) => {
+  await openThread(page, await guest.completeChat('hello', { modelId: 'iris' }));
+  await pressButton(page, 'Attach');
+  await pressButton(page, 'Take a photo');
+  await expect(page.getByText('Medley can’t use the camera')).toBeVisible();
+  await captureScreen(page, 'chat/camera-denied');
+});
+
 test('comparison and stop', async ({ page, guest: _guest }) => {
   await openNewChat(page);
   await startComparison(page, 'Iris', 'Name my bakery. Three ideas.');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Message } from '@/services/api/generated';
 
@@ -19,8 +19,4 @@ export async function renderThread(
 
 export function typePrompt(text: string) {
   fireEvent.changeText(screen.getByLabelText('Ask anything'), text);
-}
-
-export async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }

@@ -14,7 +14,7 @@ interface ListRowProps {
   description?: string;
   icon?: IconName;
   tint?: Tint;
-  /** Short text at the right of the title. */
+  /** Short text at the right of the title, or below it if the two do not fit on one line. */
   value?: string;
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
@@ -30,11 +30,11 @@ export function ListRow(props: ListRowProps) {
       {icon && <IconTile icon={icon} tint={isDestructive ? 'red' : tint} />}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'onSurface'} style={styles.text}>
+          <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'onSurface'} style={styles.shrinkable}>
             {title}
           </AppText>
           {value !== undefined && (
-            <AppText color="onSurfaceVariant" align="right" style={styles.value}>
+            <AppText color="onSurfaceVariant" style={styles.shrinkable}>
               {value}
             </AppText>
           )}
@@ -67,6 +67,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md - spacing.xxs,
   },
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  value: { flexShrink: 1, maxWidth: '50%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  shrinkable: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/constants/tokens';
 import { createStyles } from '@/hooks/use-theme';
 
+import { BottomBar } from './BottomBar';
 import { OfflineBanner } from './OfflineBanner';
 
 /** Keeps a form's submit button visible below the focused field. */
@@ -34,7 +35,7 @@ export function Screen({ header, footer, backdrop, isTab, children }: ScreenProp
         {header ?? <View style={styles.headerSpace} />}
         <OfflineBanner />
         {children}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <BottomBar style={styles.footer}>{footer}</BottomBar>}
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { BottomBar } from '@/components/common/BottomBar';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { radius, sizes, spacing } from '@/constants/tokens';
@@ -34,7 +35,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <BottomBar role="tablist" style={styles.tabs}>
         {TABS.map((tab) => {
           const isSelected = state.routes[state.index]?.name === tab.route;
           const isMarked = tab.name === 'library' && hasUnseenResult;
@@ -66,14 +67,20 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Touchable>
           );
         })}
-      </View>
+      </BottomBar>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.outlineVariant, backgroundColor: colors.surface },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xs,
+  },
   // A long label widens its tab, and the others share what remains.
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
   indicator: {

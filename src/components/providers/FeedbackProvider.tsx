@@ -12,8 +12,6 @@ import { FeedbackContext, type ConfirmOptions, type Feedback, type SnackbarOptio
 
 const SNACKBAR_MS = 4000;
 const ACTION_SNACKBAR_MS = 7000;
-/** Clears the tab bar and the composer. */
-const SNACKBAR_OFFSET = 116;
 
 interface Confirmation extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void;
@@ -25,9 +23,14 @@ interface Confirmation extends ConfirmOptions {
 export function FeedbackProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const [snackbar, setSnackbar] = useState<SnackbarOptions & { id: number }>();
+  const [snackbarOffset, setSnackbarOffset] = useState(0);
   const [confirmation, setConfirmation] = useState<Confirmation>();
   const [feedback] = useState<Feedback>({
     showSnackbar: (options) => setSnackbar((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
+    raiseSnackbar(height) {
+      setSnackbarOffset((offset) => offset + height);
+      return () => setSnackbarOffset((offset) => offset - height);
+    },
     askConfirmation: (options) => new Promise((resolve) => setConfirmation({ ...options, resolve })),
   });
   useAnnouncement(snackbar?.message);
@@ -76,7 +79,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
             action={snackbar.action}
             duration={snackbar.action ? ACTION_SNACKBAR_MS : SNACKBAR_MS}
             onDismiss={() => setSnackbar(undefined)}
-            wrapperStyle={styles.snackbarWrapper}
+            wrapperStyle={[styles.snackbarWrapper, { bottom: snackbarOffset }]}
             style={styles.snackbar}
           >
             {snackbar.message}
@@ -89,6 +92,6 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   snackbarLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  snackbarWrapper: { bottom: SNACKBAR_OFFSET, maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  snackbarWrapper: { maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.control },
 });

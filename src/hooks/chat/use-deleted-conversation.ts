@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +13,8 @@ import { useAppStore } from '../use-store';
 /** Removes a conversation that another device deleted from the caches, and moves its draft to a new chat. */
 export function useDiscardDeletedConversation(conversationId: string) {
   const { t } = useTranslation();
+  // router.setParams would change the focused route, which can be a screen above the thread.
+  const navigation = useNavigation<{ setParams: (params: { id: string }) => void }>();
   const store = useAppStore();
   const queryClient = useQueryClient();
   const { showSnackbar } = useFeedback();
@@ -24,7 +26,7 @@ export function useDiscardDeletedConversation(conversationId: string) {
     const id = randomUUID();
     const { text, attachments } = prompt;
     store.dispatch(draftActions.draftCreated({ conversationId: id, prompt: { text, attachments }, modelId }));
-    router.setParams({ id });
+    navigation.setParams({ id });
     showSnackbar({ message: t('chat.draftMoved') });
   });
 

@@ -26,8 +26,10 @@ export interface Draft {
   stashedPrompt?: Prompt;
   modelId?: string;
   compareModelId?: string;
-  /** The conversation does not exist on the server yet. */
+  /** The server has not confirmed that the conversation exists. */
   isNew?: boolean;
+  /** A send ended without a confirmation, so the server may have stored its prompt. */
+  hasFailedSend?: boolean;
 }
 
 type DraftsState = Record<string, Draft>;
@@ -45,6 +47,11 @@ function getDraft(state: DraftsState, conversationId: string): Draft {
   return state[conversationId];
 }
 
+function restoreStashedPrompt(draft: Draft) {
+  draft.prompt = draft.stashedPrompt ?? EMPTY_PROMPT;
+  delete draft.stashedPrompt;
+}
+
 /** Moves the unsent prompt back into the composer, ahead of anything typed since. */
 function restoreSendingPrompt(draft: Draft) {
   const { sendingPrompt, prompt } = draft;
@@ -56,6 +63,7 @@ function restoreSendingPrompt(draft: Draft) {
         attachments: [...sendingPrompt.attachments, ...prompt.attachments],
         editedMessage: sendingPrompt.editedMessage,
       };
+  draft.hasFailedSend = true;
   delete draft.sendingPrompt;
 }
 
@@ -91,9 +99,7 @@ export const draftsSlice = createSlice({
       draft.prompt = payload.prompt;
     },
     editCancelled(state, { payload }: DraftAction) {
-      const draft = getDraft(state, payload.conversationId);
-      draft.prompt = draft.stashedPrompt ?? EMPTY_PROMPT;
-      delete draft.stashedPrompt;
+      restoreStashedPrompt(getDraft(state, payload.conversationId));
     },
     sendStarted(state, { payload }: DraftAction<{ messageId: string }>) {
       const draft = getDraft(state, payload.conversationId);
@@ -110,6 +116,13 @@ export const draftsSlice = createSlice({
     sendFailed(state, { payload }: DraftAction) {
       const draft = state[payload.conversationId];
       if (draft) restoreSendingPrompt(draft);
+    },
+    /** The conversation exists. A restored prompt leaves the composer if messageIds shows that it was stored. */
+    threadLoaded(state, { payload }: DraftAction<{ messageIds: string[] }>) {
+      const draft = state[payload.conversationId];
+      if (!draft) return;
+      delete draft.isNew;
+      if (draft.prompt.messageId && payload.messageIds.includes(draft.prompt.messageId)) restoreStashedPrompt(draft);
     },
     /** At launch, recovers the prompts that were being sent when the app was killed. */
     draftsRestored(state) {

@@ -2,7 +2,7 @@ import { notifyManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type { EventStreamRequest } from '@/services/api/event-stream';
-import { getFailureCode } from '@/services/api/failure';
+import { getFailureCode, isTransientFailure } from '@/services/api/failure';
 import {
   stopReply,
   type ChatRequest,
@@ -19,7 +19,7 @@ import {
 } from '@/services/api/reply-stream';
 import { waitUntilOnline } from '@/services/connectivity';
 
-import { setCreditBalance } from '../queries';
+import { accountQuery, setCreditBalance } from '../queries';
 import type { AppThunk } from '../store';
 import { draftActions, selectDraft } from './drafts';
 import { createThreadQuery, getNewestMessages, invalidateConversations, updateThread, type Thread } from './queries';
@@ -36,7 +36,7 @@ const EMPTY_OUTPUT: ReplyOutput = { text: '', reasoning: '' };
  */
 export function sendDraft(conversationId: string, modelId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { queryClient }) => {
-    const { prompt, sendingPrompt, compareModelId } = selectDraft(getState(), conversationId);
+    const { prompt, sendingPrompt, compareModelId, isNew } = selectDraft(getState(), conversationId);
     if (sendingPrompt) return;
     const messageId = prompt.messageId ?? randomUUID();
     // With a parentId, the server refuses a deleted conversation instead of creating it again.
@@ -59,7 +59,13 @@ export function sendDraft(conversationId: string, modelId: string): AppThunk<Pro
       await dispatch(sendPrompt(request, { onStart }));
     } catch (error) {
       dispatch(draftActions.sendFailed({ conversationId }));
-      if (getFailureCode(error) === 'not_found' && (await dispatch(checkIsDeleted(conversationId)))) return;
+      if (isTransientFailure(error)) {
+        // The server may have stored and charged the prompt although its response was lost.
+        void queryClient.invalidateQueries({ queryKey: createThreadQuery(conversationId).queryKey });
+        void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
+        void invalidateConversations(queryClient);
+      }
+      if (!isNew && getFailureCode(error) === 'not_found' && (await dispatch(checkIsDeleted(conversationId)))) return;
       throw error;
     }
   };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { BottomBar } from '@/components/common/BottomBar';
 import { CharacterCounter } from '@/components/common/CharacterCounter';
 import { IconButton } from '@/components/common/IconButton';
 import { PlainInput } from '@/components/common/TextField';
@@ -45,7 +46,7 @@ export function Composer({ conversationId, model, messages }: ComposerProps) {
   }, [editedMessageId]);
 
   return (
-    <View style={styles.composer}>
+    <BottomBar style={styles.composer}>
       <ComposerNotices
         conversationId={conversationId}
         model={model}
@@ -105,7 +106,7 @@ export function Composer({ conversationId, model, messages }: ComposerProps) {
           )}
         </View>
       </View>
-    </View>
+    </BottomBar>
   );
 }
 
@@ -118,7 +119,13 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 2px 12px ${colors.shadow}`,
   },
-  input: { maxHeight: MAX_INPUT_HEIGHT, paddingHorizontal: spacing.lg, paddingTop: spacing.md + spacing.xxs },
+  // Padding scrolls with the text, so only a margin keeps a long prompt off the border.
+  input: {
+    maxHeight: MAX_INPUT_HEIGHT,
+    marginTop: spacing.sm + spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
   hints: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
 import { CreditBalance } from '@/components/common/CreditBalance';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -81,12 +82,14 @@ export function ChatListScreen() {
         />
       )}
       {!isSearching && (
-        <Button
-          label={t('chat.list.newChat')}
-          icon="pencil-outline"
-          onPress={() => startChat()}
-          style={styles.newChat}
-        />
+        <BottomBar style={styles.newChatBar}>
+          <Button
+            label={t('chat.list.newChat')}
+            icon="pencil-outline"
+            onPress={() => startChat()}
+            style={styles.newChat}
+          />
+        </BottomBar>
       )}
     </Screen>
   );
@@ -95,10 +98,8 @@ export function ChatListScreen() {
 const useStyles = createStyles(({ colors }) => ({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   noResults: { flex: 1 },
+  newChatBar: { position: 'absolute', right: spacing.lg, bottom: 0, paddingBottom: spacing.lg },
   newChat: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.lg,
     minHeight: 56,
     borderRadius: radius.composer,
     boxShadow: `0 6px 16px ${colors.primary}55`,

@@ -13,7 +13,6 @@ import { Screen } from '@/components/common/Screen';
 import type { ChatSeed } from '@/hooks/chat/use-start-chat';
 import { useNextModel, useThread } from '@/hooks/chat/use-thread';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/use-store';
-import { getFailureCode } from '@/services/api/failure';
 import { draftActions, isPromptEmpty, selectDraft } from '@/state/chat/drafts';
 
 import { Composer } from '../composer/Composer';
@@ -31,7 +30,7 @@ export function ThreadScreen() {
 function Thread({ conversationId }: { conversationId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { query, messages, conversation, isNew } = useThread(conversationId);
+  const { query, messages, conversation, isNew, isDeleted } = useThread(conversationId);
   const model = useNextModel(conversationId, messages);
   const sendingPrompt = useAppSelector((state) => selectDraft(state, conversationId).sendingPrompt);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -57,9 +56,7 @@ function Thread({ conversationId }: { conversationId: string }) {
     </StackHeader>
   );
 
-  if (query.error && ['not_found', 'invalid_request'].includes(getFailureCode(query.error))) {
-    return <DeletedThread conversationId={conversationId} />;
-  }
+  if (isDeleted) return <DeletedThread conversationId={conversationId} />;
 
   function renderContent() {
     if (messages.length > 0 || sendingPrompt) {

@@ -6,11 +6,11 @@ import * as replyOutput from '@/hooks/chat/use-reply-output';
 import { createThreadQuery } from '@/state/chat/queries';
 import * as dates from '@/utils/dates';
 
-import { FakeEventStream } from './support/fake-api';
+import { ErrorResponse, FakeEventStream } from './support/fake-api';
 import { pressButton } from './support/interactions';
 import { createApi } from './support/render-app';
 import { renderThread, typePrompt } from './support/render-thread';
-import { CONVERSATION_ID, createConversation, createMessage, createTurn } from './support/sample-data';
+import { CONVERSATION_ID, createConversation, createMessage, createTurn, createUser } from './support/sample-data';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -75,6 +75,54 @@ describe('streaming', () => {
 
     expect(spies.flatMap((spy) => spy.mock.calls as unknown[])).toEqual([]);
   });
+});
+
+describe('a comparison', () => {
+  function createComparison() {
+    const [first, prompt] = createTurn({ text: 'Hi' }, { status: 'streaming', isComparing: true });
+    const second = { ...first, id: randomUUID() };
+    return { first, second, messages: [second, first, prompt] };
+  }
+
+  it('follows its second reply although the user left before it started', async () => {
+    const stream = new FakeEventStream();
+    const { api } = await renderThread(
+      undefined,
+      createStreamingApi().on('POST /chat', () => stream),
+    );
+    const { first, second, messages } = createComparison();
+    typePrompt('Hi');
+    await pressButton('Send');
+    await pressButton('Back');
+
+    stream.send('start', { id: first.id, messages });
+
+    await waitFor(() => expect(api.listRequests(`GET /messages/${second.id}/events`)).toHaveLength(1));
+  });
+
+  it('shows the server’s balance when a reply reports an outdated one', async () => {
+    const { first, messages } = createComparison();
+    const stream = new FakeEventStream().send('start', { id: first.id, messages: [] });
+    const { api } = await renderThread(
+      messages,
+      createStreamingApi().on(`GET /messages/${first.id}/events`, () => stream),
+    );
+    api.on('GET /account', () => createUser({ creditBalance: 47 }));
+
+    stream.send('done', { message: { ...first, status: 'done' }, creditBalance: 48 }).close();
+
+    expect(await screen.findByRole('button', { name: 'Balance: 47 credits' })).toBeOnTheScreen();
+  });
+});
+
+it('says that the chat is gone when Regenerate finds it deleted', async () => {
+  const { api } = await renderThread();
+  const respondNotFound = () => new ErrorResponse(404, 'not_found');
+  api.on('POST /messages/*/replies', respondNotFound).on('GET /conversations/*/messages', respondNotFound);
+
+  await pressButton('Regenerate');
+
+  expect(await screen.findByText('This chat is gone')).toBeOnTheScreen();
 });
 
 describe('a failed reply', () => {

@@ -91,6 +91,18 @@ test('the scroll position holds while a long reply streams', async ({ page, gues
   await expect.poll(async () => Math.abs((await getLineTop()) - expectedTop)).toBeLessThan(2);
 });
 
+test('a snackbar does not block the rest of the screen', async ({ page, guest }) => {
+  await openThread(page, await guest.completeChat('hello'));
+  await pressButton(page, 'Copy');
+  await expect(page.getByText('Copied')).toBeVisible();
+  const { x, y } = (await getComposer(page).boundingBox())!;
+
+  // Unlike a locator's click, this does not wait for an overlay to go.
+  await page.mouse.click(x + 20, y + 20);
+
+  await expect(getComposer(page)).toBeFocused();
+});
+
 test('display math is typeset', async ({ page, guest }) => {
   await openThread(page, await guest.completeChat('Area of a circle'));
 

@@ -52,13 +52,13 @@ test('menus', async ({ page, guest }) => {
   await pressButton(page, 'Close');
 
   await pressButton(page, 'More actions');
-  await pressButton(page, 'Report');
-  await captureScreen(page, 'chat/report');
-  await pressButton(page, 'Not true');
-
-  await pressButton(page, 'More actions');
   await pressButton(page, 'Select text');
   await captureScreen(page, 'chat/select-text');
+  await page.reload();
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Report');
+  await captureScreen(page, 'chat/report');
 });
 
 test('rich replies', async ({ page, guest }) => {

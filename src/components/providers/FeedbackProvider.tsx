@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
@@ -72,26 +72,37 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         </Dialog>
       )}
       {snackbar && (
-        <KeyboardStickyView style={styles.snackbarLayer}>
-          <Snackbar
-            key={snackbar.id}
-            visible
-            action={snackbar.action}
-            duration={snackbar.action ? ACTION_SNACKBAR_MS : SNACKBAR_MS}
-            onDismiss={() => setSnackbar(undefined)}
-            wrapperStyle={[styles.snackbarWrapper, { bottom: snackbarOffset }]}
-            style={styles.snackbar}
-          >
-            {snackbar.message}
-          </Snackbar>
-        </KeyboardStickyView>
+        <View testID="snackbar-layer" style={[styles.snackbarLayer, { bottom: snackbarOffset }]}>
+          <KeyboardStickyView style={styles.snackbarRow}>
+            <Snackbar
+              key={snackbar.id}
+              visible
+              action={snackbar.action}
+              duration={snackbar.action ? ACTION_SNACKBAR_MS : SNACKBAR_MS}
+              onDismiss={() => setSnackbar(undefined)}
+              wrapperStyle={styles.snackbarWrapper}
+              style={styles.snackbar}
+            >
+              {snackbar.message}
+            </Snackbar>
+          </KeyboardStickyView>
+        </View>
       )}
     </FeedbackContext>
   );
 }
 
 const styles = StyleSheet.create({
-  snackbarLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  snackbarWrapper: { maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  snackbarLayer: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  // On the web an animated view ignores box-none, so it is no taller than the snackbar.
+  snackbarRow: { pointerEvents: 'box-none' },
+  snackbarWrapper: { position: 'relative', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.control },
 });

@@ -1,12 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getFailureCode } from '@/services/api/failure';
 import { reportReply, type Message, type ModelInfo } from '@/services/api/generated';
 import { playHaptic } from '@/services/haptics';
 import { selectBranch } from '@/state/chat/branches';
 import { draftActions } from '@/state/chat/drafts';
+import { invalidateThread } from '@/state/chat/queries';
 import { regenerateReply, sendPrompt } from '@/state/chat/replies';
 import { getMinimumPrice } from '@/utils/chat-price';
 
@@ -16,12 +18,22 @@ import { useCheckAccess } from '../use-paywall';
 import { useAppDispatch } from '../use-store';
 import { RevealMessageContext } from './use-reveal-message';
 
+/** Like useShowFailure. A not_found also refetches the thread, which another device may have deleted. */
+function useShowMessageFailure(conversationId: string): (error: unknown) => void {
+  const queryClient = useQueryClient();
+  const showFailure = useShowFailure();
+  return (error) => {
+    if (getFailureCode(error) === 'not_found') void invalidateThread(queryClient, conversationId);
+    showFailure(error);
+  };
+}
+
 /** The paid actions on a reply. While one waits for the server, a second tap does nothing. */
 export function useReplyRequests(reply: Message) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const checkAccess = useCheckAccess();
-  const showFailure = useShowFailure();
+  const showFailure = useShowMessageFailure(reply.conversationId);
   const request = useMutation({ mutationFn: (run: () => Promise<unknown>) => run(), onError: showFailure });
 
   function startRequest(model: ModelInfo, run: () => Promise<unknown>) {
@@ -48,7 +60,7 @@ export function useSelectMessageMutation(conversationId: string) {
   const revealMessage = use(RevealMessageContext);
   return useMutation({
     mutationFn: (messageId: string) => dispatch(selectBranch(conversationId, messageId)),
-    onError: useShowFailure(),
+    onError: useShowMessageFailure(conversationId),
     onSuccess(_result, messageId) {
       playHaptic('select');
       revealMessage(messageId);

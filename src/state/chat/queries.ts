@@ -45,6 +45,10 @@ export function invalidateConversations(queryClient: QueryClient) {
   return queryClient.invalidateQueries({ queryKey: ['conversations'] });
 }
 
+export function invalidateThread(queryClient: QueryClient, id: string) {
+  return queryClient.invalidateQueries({ queryKey: createThreadQuery(id).queryKey });
+}
+
 /** Removes a deleted conversation from every cached list, and then refetches them. */
 export function removeListedConversation(queryClient: QueryClient, id: string) {
   queryClient.setQueriesData<InfiniteData<ConversationPage>>(

@@ -22,7 +22,14 @@ import { waitUntilOnline } from '@/services/connectivity';
 import { accountQuery, setCreditBalance } from '../queries';
 import type { AppThunk } from '../store';
 import { draftActions, selectDraft } from './drafts';
-import { createThreadQuery, getNewestMessages, invalidateConversations, updateThread, type Thread } from './queries';
+import {
+  createThreadQuery,
+  getNewestMessages,
+  invalidateConversations,
+  invalidateThread,
+  updateThread,
+  type Thread,
+} from './queries';
 import { outputReceived, selectReplyOutput, streamEnded } from './streams';
 import { appendBranch, changeMessage, findContinuedReply } from './thread-updates';
 
@@ -61,7 +68,7 @@ export function sendDraft(conversationId: string, modelId: string): AppThunk<Pro
       dispatch(draftActions.sendFailed({ conversationId }));
       if (isTransientFailure(error)) {
         // The server may have stored and charged the prompt although its response was lost.
-        void queryClient.invalidateQueries({ queryKey: createThreadQuery(conversationId).queryKey });
+        void invalidateThread(queryClient, conversationId);
         void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
         void invalidateConversations(queryClient);
       }
@@ -74,9 +81,8 @@ export function sendDraft(conversationId: string, modelId: string): AppThunk<Pro
 /** Refetches a thread, because a not_found from POST /chat can also mean a missing attachment. */
 function checkIsDeleted(conversationId: string): AppThunk<Promise<boolean>> {
   return async (_dispatch, _getState, { queryClient }) => {
-    const { queryKey } = createThreadQuery(conversationId);
-    await queryClient.invalidateQueries({ queryKey });
-    return getFailureCode(queryClient.getQueryState(queryKey)?.error) === 'not_found';
+    await invalidateThread(queryClient, conversationId);
+    return getFailureCode(queryClient.getQueryState(createThreadQuery(conversationId).queryKey)?.error) === 'not_found';
   };
 }
 
@@ -143,9 +149,11 @@ function runStream(
       if (event.messages.length > 0) {
         const thread = appendBranch(queryClient.getQueryData<Thread>(threadKey), event.messages);
         if (thread) updateThread(queryClient, conversationId, () => thread);
-        else void queryClient.invalidateQueries({ queryKey: threadKey });
+        else void invalidateThread(queryClient, conversationId);
         void invalidateConversations(queryClient);
       }
+      // The other reply of a comparison is charged even if the user leaves the thread now.
+      for (const message of event.messages) if (message.status === 'streaming') void dispatch(followReply(message));
       observer?.onStart?.(event);
     }
 
@@ -174,6 +182,8 @@ function storeOutcome(conversationId: string, replyId: string, outcome: ReplyOut
     if (outcome.status === 'done') {
       changes = outcome.message;
       setCreditBalance(queryClient, outcome.creditBalance);
+      // The two replies of a comparison can report their balances out of order.
+      if (outcome.message.isComparing) void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
     } else {
       const { code, message } = outcome.error;
       const refusalReason = code === 'provider_refusal' ? message : undefined;
@@ -183,7 +193,7 @@ function storeOutcome(conversationId: string, replyId: string, outcome: ReplyOut
 
     const threadKey = createThreadQuery(conversationId).queryKey;
     const isNewConversation = !queryClient.getQueryData(threadKey)?.pages[0]?.conversation;
-    if (isNewConversation) void queryClient.invalidateQueries({ queryKey: threadKey });
+    if (isNewConversation) void invalidateThread(queryClient, conversationId);
     void invalidateConversations(queryClient);
   };
 }

@@ -19,8 +19,6 @@ export interface ConfirmOptions {
 
 export interface Feedback {
   showSnackbar(options: SnackbarOptions): void;
-  /** Adds `height` to the snackbar's distance from the bottom, until the returned function is called. */
-  raiseSnackbar(height: number): () => void;
   /** Shows a dialog, and resolves to whether the user confirmed it. */
   askConfirmation(options: ConfirmOptions): Promise<boolean>;
 }

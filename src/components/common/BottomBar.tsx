@@ -1,16 +1,21 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { useFeedback } from '@/hooks/use-feedback';
+/** Sets the total height of the focused bars, which is the snackbar's distance from the bottom. */
+export const SetSnackbarOffsetContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
 /** Holds controls at the bottom of a screen. While that screen is focused, the snackbar shows above them. */
 export function BottomBar(props: Omit<ViewProps, 'onLayout'>) {
-  const { raiseSnackbar } = useFeedback();
+  const setSnackbarOffset = use(SetSnackbarOffsetContext);
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
 
-  useEffect(() => (isFocused ? raiseSnackbar(height) : undefined), [isFocused, height, raiseSnackbar]);
+  useEffect(() => {
+    if (!isFocused) return;
+    setSnackbarOffset((offset) => offset + height);
+    return () => setSnackbarOffset((offset) => offset - height);
+  }, [isFocused, height, setSnackbarOffset]);
 
   return <View {...props} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />;
 }

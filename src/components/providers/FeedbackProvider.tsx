@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
+import { SetSnackbarOffsetContext } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { radius, sizes, spacing } from '@/constants/tokens';
@@ -27,10 +28,6 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [confirmation, setConfirmation] = useState<Confirmation>();
   const [feedback] = useState<Feedback>({
     showSnackbar: (options) => setSnackbar((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
-    raiseSnackbar(height) {
-      setSnackbarOffset((offset) => offset + height);
-      return () => setSnackbarOffset((offset) => offset - height);
-    },
     askConfirmation: (options) => new Promise((resolve) => setConfirmation({ ...options, resolve })),
   });
   useAnnouncement(snackbar?.message);
@@ -48,7 +45,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <SetSnackbarOffsetContext value={setSnackbarOffset}>{children}</SetSnackbarOffsetContext>
       {confirmation && (
         <Dialog
           icon={confirmation.icon}

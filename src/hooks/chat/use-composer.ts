@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { MAX_PROMPT_LENGTH } from '@/constants/limits';
 import type { Message, ModelInfo } from '@/services/api/generated';
@@ -16,7 +16,7 @@ import { useCheckAccess } from '../use-paywall';
 import { useAppDispatch, useAppSelector } from '../use-store';
 import { useRequireVision } from './use-model-guards';
 
-/** Stop takes the place of Send, so the second tap of a double tap can land on it. */
+/** Stop replaces Send, so it is disabled for as long as the second tap of a double tap can land on it. */
 const DOUBLE_TAP_MS = 500;
 
 /** The state and actions of a thread's composer. `messages` is the thread, newest first. */
@@ -26,7 +26,7 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
   const checkAccess = useCheckAccess();
   const requireVision = useRequireVision();
   const isOnline = useIsOnline();
-  const sentAtRef = useRef(0);
+  const [wasJustSent, setWasJustSent] = useState(false);
   const { prompt, sendingPrompt, compareModelId } = useAppSelector((state) => selectDraft(state, conversationId));
   const compareModel = useModel(compareModelId === model?.id ? undefined : compareModelId);
 
@@ -34,7 +34,7 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
   const characterCount = countCharacters(prompt.text);
   const price = estimatePrice(models, { ...prompt, historyTokens: countHistoryTokens(messages) });
 
-  const stopMutation = useMutation({
+  const stopReplies = useMutation({
     mutationFn: () => dispatch(stopStreamingReplies(conversationId)),
     onError: showFailure,
   });
@@ -48,12 +48,9 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
     const answeringModels = isComparing ? [answeringModel, compareModel] : [answeringModel];
     if (!checkAccess(answeringModels, getMinimumPrice(answeringModels))) return;
     playHaptic('impact');
-    sentAtRef.current = Date.now();
+    setWasJustSent(true);
+    setTimeout(() => setWasJustSent(false), DOUBLE_TAP_MS);
     await dispatch(sendDraft(conversationId, answeringModel.id)).catch(showFailure);
-  }
-
-  function stopReplies() {
-    if (Date.now() - sentAtRef.current >= DOUBLE_TAP_MS) stopMutation.mutate();
   }
 
   return {
@@ -64,10 +61,10 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
     price: price > getMinimumPrice(models.slice(0, 1)) && !isPromptEmpty(prompt) ? price : undefined,
     isStreaming: messages.some(({ status }) => status === 'streaming'),
     canSend: isOnline && !!model && !sendingPrompt && !isPromptEmpty(prompt) && characterCount <= MAX_PROMPT_LENGTH,
-    canStop: isOnline && !stopMutation.isPending,
+    canStop: isOnline && !wasJustSent && !stopReplies.isPending,
     changeText: (text: string) => dispatch(draftActions.promptChanged({ conversationId, changes: { text } })),
     sendPrompt,
-    stopReplies,
+    stopReplies: () => stopReplies.mutate(),
   };
 }
 

@@ -52,13 +52,13 @@ test('menus', async ({ page, guest }) => {
   await pressButton(page, 'Close');
 
   await pressButton(page, 'More actions');
-  await pressButton(page, 'Report');
-  await captureScreen(page, 'chat/report');
-  await pressButton(page, 'Not true');
-
-  await pressButton(page, 'More actions');
   await pressButton(page, 'Select text');
   await captureScreen(page, 'chat/select-text');
+  await page.reload();
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Report');
+  await captureScreen(page, 'chat/report');
 });
 
 test('rich replies', async ({ page, guest }) => {
@@ -98,6 +98,14 @@ test('photos and failures', async ({ page, guest: _guest }) => {
   await disconnectApi(page);
   await pressButton(page, 'Retry');
   await captureScreen(page, 'chat/failed-offline');
+});
+
+test('denied camera', async ({ page, guest }) => {
+  await openThread(page, await guest.completeChat('hello', { modelId: 'iris' }));
+  await pressButton(page, 'Attach');
+  await pressButton(page, 'Take a photo');
+  await expect(page.getByText('Medley can’t use the camera')).toBeVisible();
+  await captureScreen(page, 'chat/camera-denied');
 });
 
 test('comparison and stop', async ({ page, guest: _guest }) => {

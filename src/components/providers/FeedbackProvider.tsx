@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
+import { SetSnackbarOffsetContext } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { radius, sizes, spacing } from '@/constants/tokens';
@@ -12,8 +13,6 @@ import { FeedbackContext, type ConfirmOptions, type Feedback, type SnackbarOptio
 
 const SNACKBAR_MS = 4000;
 const ACTION_SNACKBAR_MS = 7000;
-/** Clears the tab bar and the composer. */
-const SNACKBAR_OFFSET = 116;
 
 interface Confirmation extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void;
@@ -25,6 +24,7 @@ interface Confirmation extends ConfirmOptions {
 export function FeedbackProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const [snackbar, setSnackbar] = useState<SnackbarOptions & { id: number }>();
+  const [snackbarOffset, setSnackbarOffset] = useState(0);
   const [confirmation, setConfirmation] = useState<Confirmation>();
   const [feedback] = useState<Feedback>({
     showSnackbar: (options) => setSnackbar((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
@@ -45,7 +45,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <SetSnackbarOffsetContext value={setSnackbarOffset}>{children}</SetSnackbarOffsetContext>
       {confirmation && (
         <Dialog
           icon={confirmation.icon}
@@ -69,26 +69,37 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         </Dialog>
       )}
       {snackbar && (
-        <KeyboardStickyView style={styles.snackbarLayer}>
-          <Snackbar
-            key={snackbar.id}
-            visible
-            action={snackbar.action}
-            duration={snackbar.action ? ACTION_SNACKBAR_MS : SNACKBAR_MS}
-            onDismiss={() => setSnackbar(undefined)}
-            wrapperStyle={styles.snackbarWrapper}
-            style={styles.snackbar}
-          >
-            {snackbar.message}
-          </Snackbar>
-        </KeyboardStickyView>
+        <View testID="snackbar-layer" style={[styles.snackbarLayer, { bottom: snackbarOffset }]}>
+          <KeyboardStickyView style={styles.snackbarRow}>
+            <Snackbar
+              key={snackbar.id}
+              visible
+              action={snackbar.action}
+              duration={snackbar.action ? ACTION_SNACKBAR_MS : SNACKBAR_MS}
+              onDismiss={() => setSnackbar(undefined)}
+              wrapperStyle={styles.snackbarWrapper}
+              style={styles.snackbar}
+            >
+              {snackbar.message}
+            </Snackbar>
+          </KeyboardStickyView>
+        </View>
       )}
     </FeedbackContext>
   );
 }
 
 const styles = StyleSheet.create({
-  snackbarLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  snackbarWrapper: { bottom: SNACKBAR_OFFSET, maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  snackbarLayer: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  // On the web an animated view ignores box-none, so it is no taller than the snackbar.
+  snackbarRow: { pointerEvents: 'box-none' },
+  snackbarWrapper: { position: 'relative', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.control },
 });

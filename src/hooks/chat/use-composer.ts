@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { MAX_PROMPT_LENGTH } from '@/constants/limits';
 import type { Message, ModelInfo } from '@/services/api/generated';
@@ -15,6 +16,9 @@ import { useCheckAccess } from '../use-paywall';
 import { useAppDispatch, useAppSelector } from '../use-store';
 import { useRequireVision } from './use-model-guards';
 
+/** Stop replaces Send, so it is disabled for as long as the second tap of a double tap can land on it. */
+const DOUBLE_TAP_MS = 500;
+
 /** The state and actions of a thread's composer. `messages` is the thread, newest first. */
 export function useComposer(conversationId: string, model: ModelInfo | undefined, messages: Message[]) {
   const dispatch = useAppDispatch();
@@ -22,6 +26,7 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
   const checkAccess = useCheckAccess();
   const requireVision = useRequireVision();
   const isOnline = useIsOnline();
+  const [wasJustSent, setWasJustSent] = useState(false);
   const { prompt, sendingPrompt, compareModelId } = useAppSelector((state) => selectDraft(state, conversationId));
   const compareModel = useModel(compareModelId === model?.id ? undefined : compareModelId);
 
@@ -43,6 +48,8 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
     const answeringModels = isComparing ? [answeringModel, compareModel] : [answeringModel];
     if (!checkAccess(answeringModels, getMinimumPrice(answeringModels))) return;
     playHaptic('impact');
+    setWasJustSent(true);
+    setTimeout(() => setWasJustSent(false), DOUBLE_TAP_MS);
     await dispatch(sendDraft(conversationId, answeringModel.id)).catch(showFailure);
   }
 
@@ -54,7 +61,7 @@ export function useComposer(conversationId: string, model: ModelInfo | undefined
     price: price > getMinimumPrice(models.slice(0, 1)) && !isPromptEmpty(prompt) ? price : undefined,
     isStreaming: messages.some(({ status }) => status === 'streaming'),
     canSend: isOnline && !!model && !sendingPrompt && !isPromptEmpty(prompt) && characterCount <= MAX_PROMPT_LENGTH,
-    canStop: isOnline && !stopReplies.isPending,
+    canStop: isOnline && !wasJustSent && !stopReplies.isPending,
     changeText: (text: string) => dispatch(draftActions.promptChanged({ conversationId, changes: { text } })),
     sendPrompt,
     stopReplies: () => stopReplies.mutate(),

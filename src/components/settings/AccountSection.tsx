@@ -33,14 +33,14 @@ export function AccountSection({ user }: { user: User }) {
           tint="violet"
           title={t('settings.devices.title')}
           description={t('settings.devices.description')}
-          onPress={() => router.push('/settings/devices')}
+          onPress={() => router.navigate('/settings/devices')}
         />
         <ListRow
           icon="watch"
           tint="pink"
           title={t('watch.phone.title')}
           description={t('watch.phone.description')}
-          onPress={() => router.push('/settings/pair-watch')}
+          onPress={() => router.navigate('/settings/pair-watch')}
         />
         <ListRow
           icon="tray-arrow-down"
@@ -64,7 +64,7 @@ export function AccountSection({ user }: { user: User }) {
           isDestructive
           icon="trash-can-outline"
           title={t('settings.deletion.title')}
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </RowCard>
       {isSigningOut && <SignOutDialog user={user} onClose={() => setIsSigningOut(false)} />}
@@ -79,7 +79,7 @@ function SignOutDialog({ user, onClose }: { user: User; onClose: () => void }) {
 
   function addEmail() {
     onClose();
-    router.push('/settings/email');
+    router.navigate('/settings/email');
   }
 
   return (

@@ -20,7 +20,7 @@ export function AddEmailScreen() {
           <AppText color="onSurfaceVariant" style={styles.message}>
             {t('settings.email.message')}
           </AppText>
-          <EmailForm onSent={(params) => router.push({ pathname: '/settings/code', params })} />
+          <EmailForm onSent={(params) => router.navigate({ pathname: '/settings/code', params })} />
           <AppText variant="caption" color="onSurfaceVariant" align="center">
             {t('settings.email.mergeNote')}
           </AppText>

@@ -36,7 +36,7 @@ export function AssistantSection({ settings }: { settings: Settings }) {
           tint="indigo"
           title={t('settings.instructions.title')}
           description={t(settings.systemPrompt ? 'settings.instructions.inUse' : 'settings.instructions.description')}
-          onPress={() => router.push('/settings/instructions')}
+          onPress={() => router.navigate('/settings/instructions')}
         />
         <SliderRow
           icon="dice-5-outline"

@@ -27,7 +27,7 @@ export function ProfileCard({ user }: { user: User }) {
           isCompact
           variant="tonal"
           label={t('settings.email.add')}
-          onPress={() => router.push('/settings/email')}
+          onPress={() => router.navigate('/settings/email')}
           style={styles.button}
         />
       )}

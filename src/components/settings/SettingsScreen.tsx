@@ -51,7 +51,7 @@ export function SettingsScreen() {
             tint="sky"
             title={t('settings.appearance.title')}
             description={`${t(`settings.appearance.modes.${mode}`)} · ${t(`settings.appearance.accents.${accent}`)}`}
-            onPress={() => router.push('/settings/appearance')}
+            onPress={() => router.navigate('/settings/appearance')}
           />
           <LanguageRow />
           <ListRow
@@ -59,7 +59,7 @@ export function SettingsScreen() {
             tint="green"
             title={t('settings.about.title')}
             description={t('settings.about.description')}
-            onPress={() => router.push('/settings/about')}
+            onPress={() => router.navigate('/settings/about')}
           />
         </RowCard>
 

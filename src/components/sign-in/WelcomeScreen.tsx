@@ -63,7 +63,7 @@ export function WelcomeScreen() {
             </View>
           </View>
           <View style={styles.actions}>
-            <EmailForm onSent={(params) => router.push({ pathname: '/sign-in/code', params })} />
+            <EmailForm onSent={(params) => router.navigate({ pathname: '/sign-in/code', params })} />
             <Button
               label={t('signIn.continueAsGuest')}
               variant="outlined"

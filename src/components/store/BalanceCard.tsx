@@ -28,7 +28,7 @@ export function BalanceCard({ user }: { user: User }) {
     <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
       <View style={styles.top}>
         <AppText color="onMedia">{t('store.yourBalance')}</AppText>
-        <Touchable onPress={() => router.push('/credit-history')} style={styles.history}>
+        <Touchable onPress={() => router.navigate('/credit-history')} style={styles.history}>
           <AppText variant="label" color="onMedia">
             {t('store.history.open')}
           </AppText>

@@ -13,11 +13,7 @@ import (
 	"medley/server/internal/sse"
 )
 
-const (
-	// coalesceInterval is the least time between two deltas. The first is sent at once.
-	coalesceInterval = 100 * time.Millisecond
-	pollInterval     = 250 * time.Millisecond
-)
+const pollInterval = 250 * time.Millisecond
 
 // FollowReply streams a reply from its start to emit, whichever process generates it.
 func (s *Service) FollowReply(ctx context.Context, userID, replyID uuid.UUID, emit sse.EmitFunc) error {
@@ -80,7 +76,7 @@ func followBuffer(ctx context.Context, reply *activeReply, onOutput func(catalog
 		}
 		if output != (catalog.Delta{}) {
 			select {
-			case <-time.After(coalesceInterval):
+			case <-time.After(getTimeToNextTick(emitPhase)):
 			case <-reply.finished:
 			}
 		}

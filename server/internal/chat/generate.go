@@ -55,7 +55,7 @@ func (s *Service) callModel(ctx context.Context, call *modelCall, reply *activeR
 		slog.Error("reply images not loaded", "replyId", call.replyID, "error", err)
 		return completion.Result{}, apperror.New(api.ErrorCodeUnavailable, "an attached image could not be read")
 	}
-	return s.Completions.Stream(ctx, call.model, call.request, reply.appendDelta)
+	return s.Completions.Stream(ctx, call.model, call.request, batchDeltas(ctx, reply.appendDelta))
 }
 
 // buildFinalMessage returns the fields that end a reply. CreditsCharged is its price before the

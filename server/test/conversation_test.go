@@ -11,6 +11,7 @@ import (
 
 	"medley/server/api"
 	"medley/server/dev/fakeprovider"
+	"medley/server/internal/postgres"
 )
 
 func (c *client) createConversation(text string) uuid.UUID {
@@ -123,8 +124,8 @@ func TestReportReply_IsStoredOnce(t *testing.T) {
 
 func TestSearchConversations_MatchesLiteralText(t *testing.T) {
 	expectedCounts := map[string]int{
-		"ZÜRICH": 1, "bounce": 1, "关火": 1, "茶": 1, "100%": 1, "trains to z": 1, "question": 1,
-		"%x": 0, "_": 0, "Z.rich": 0, "火关": 0,
+		"ZÜRICH": 1, "bounce": 1, "关火": 1, "茶": 1, "100%": 1, "trains to z": 1, "TO ZÜRICH ARE": 1, "ns to": 1, "question": 1,
+		"%x": 0, "_": 0, "Z.rich": 0, "火关": 0, "trains zürich": 0, "(": 0, `\w`: 0, "***:.": 0,
 	}
 	for name, isIndexed := range map[string]bool{"indexed": true, "not yet indexed": false} {
 		t.Run(name, func(t *testing.T) {
@@ -172,6 +173,30 @@ func TestSearchConversations_FindsTitleChangedAfterIndexing(t *testing.T) {
 	guest.updateConversation(id, object{"title": "Thesis outline"}).requireSuccess()
 
 	assert.Equal(t, []string{"Thesis outline"}, listTitles(guest.searchConversations("thesis")))
+}
+
+func TestSearchConversations_FindsPhraseIndexedBeforeMigration11(t *testing.T) {
+	f := newFixture(t)
+	guest := f.createGuest()
+	guest.createConversation("night trains")
+	f.indexConversations()
+	f.execSQL(`UPDATE conversation_ngrams SET hashes = '{}'`)
+	f.execSQL(`UPDATE schema_migrations SET version = 10`)
+
+	require.NoError(t, postgres.Migrate(f.Pool))
+
+	assert.Len(t, guest.searchConversations("night trains"), 1)
+}
+
+func TestExportConversation_NamesAttachments(t *testing.T) {
+	guest, request := newFixture(t).createGuest(), createChatRequest("Read this")
+	imported := decodeBody[api.Document](guest.sendFile("/documents", "Lease.txt", []byte("Rent is due.")))
+	request.AttachmentIds = append(request.AttachmentIds, imported.ID)
+	guest.completeChat(request)
+
+	export := decodeBody[api.ConversationExport](guest.send("GET", "/conversations/"+request.ConversationID.String()+"/export", nil))
+
+	assert.Contains(t, export.Markdown, "*Attached: Lease.txt*")
 }
 
 func TestSearchConversations_LeavesOutOtherUsers(t *testing.T) {

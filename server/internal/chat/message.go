@@ -58,10 +58,6 @@ func (s *Service) getMessage(ctx context.Context, db postgres.Querier, userID, i
 // ListMessages returns one page of the conversation's selected branch, newest first.
 // Both replies of an undecided comparison are in the first page.
 func (s *Service) ListMessages(ctx context.Context, userID, conversationID uuid.UUID, pageCursor string) (api.MessagePage, error) {
-	return s.readBranch(ctx, userID, conversationID, pageCursor, messagePageSize)
-}
-
-func (s *Service) readBranch(ctx context.Context, userID, conversationID uuid.UUID, pageCursor string, pageSize int) (api.MessagePage, error) {
 	conversation, err := s.getConversation(ctx, userID, conversationID)
 	if err != nil {
 		return api.MessagePage{}, err
@@ -84,10 +80,10 @@ func (s *Service) readBranch(ctx context.Context, userID, conversationID uuid.UU
 			WHERE b.is_comparing AND s.is_comparing
 		)
 		SELECT `+messageColumns+` FROM page JOIN messages m USING (id)
-		ORDER BY page.depth, m.created_at DESC`, conversationID, startID, pageSize)
+		ORDER BY page.depth, m.created_at DESC`, conversationID, startID, messagePageSize)
 	if err != nil {
 		return api.MessagePage{}, fmt.Errorf("list messages: %w", err)
 	}
-	messages, nextCursor := cursor.CutPage(messages, pageSize, func(message api.Message) *uuid.UUID { return message.ParentID })
+	messages, nextCursor := cursor.CutPage(messages, messagePageSize, func(message api.Message) *uuid.UUID { return message.ParentID })
 	return api.MessagePage{Items: messages, NextCursor: nextCursor, Conversation: conversation}, nil
 }

@@ -17,6 +17,7 @@ const maxQueryLength = 200
 
 // searchConversations returns up to one page and one row of the conversations after `before` whose
 // title or messages contain query. The index picks candidates; their text decides.
+// The flags 'iq' match query literally in any letter case, which is faster than lower().
 func (s *Service) searchConversations(ctx context.Context, userID uuid.UUID, query string, before conversationKey) ([]api.Conversation, error) {
 	queryLength := utf8.RuneCountInString(query)
 	if queryLength > maxQueryLength {
@@ -40,10 +41,10 @@ func (s *Service) searchConversations(ctx context.Context, userID uuid.UUID, que
 			) c
 			LEFT JOIN LATERAL (
 				SELECT CASE WHEN match_index > 25 THEN '…' ELSE '' END || substr(text, greatest(match_index - 24, 1), 240) AS excerpt
-				FROM messages, strpos(lower(text), lower($7)) AS match_index
+				FROM messages, regexp_instr(text, $7, 1, 1, 0, 'iq') AS match_index
 				WHERE conversation_id = c.id AND match_index > 0 LIMIT 1
 			) hit ON true
-			WHERE hit.excerpt IS NOT NULL OR strpos(lower(c.title), lower($7)) > 0
+			WHERE hit.excerpt IS NOT NULL OR regexp_like(c.title, $7, 'iq')
 			ORDER BY c.is_pinned DESC, c.updated_at DESC, c.id DESC LIMIT $5`,
 			userID, before.IsPinned, before.UpdatedAt, before.ID, conversationPageSize+1, hashes, query)
 	})

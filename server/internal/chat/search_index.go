@@ -19,12 +19,16 @@ import (
 // pg_trgm (three characters or more) does.
 const (
 	maxNgramLength = 4
+	// phraseRadius is the number of characters on each side of a space that are hashed with it.
+	// Without these hashes, a phrase would match most conversations that have each of its words.
+	phraseRadius = 3
 	// indexDelay keeps an active conversation from being indexed after every turn.
 	indexDelay = 5 * time.Minute
 )
 
 // hashNgrams returns the distinct hashes of the n-grams of texts that have at least minLength
-// characters, and a hash of userID, which limits an index lookup to that user's rows.
+// characters or a space at their center, and a hash of userID, which limits an index
+// lookup to that user's rows.
 func hashNgrams(userID uuid.UUID, minLength int, texts ...string) []int32 {
 	hashes := map[int32]struct{}{int32(crc32.ChecksumIEEE(userID[:])): {}}
 	for _, text := range texts {
@@ -36,9 +40,18 @@ func hashNgrams(userID uuid.UUID, minLength int, texts ...string) []int32 {
 		offsets = append(offsets, len(lowercaseText))
 
 		content := []byte(lowercaseText)
+		addNgram := func(start, length int) {
+			hashes[int32(crc32.ChecksumIEEE(content[offsets[start]:offsets[start+length]]))] = struct{}{}
+		}
 		for length := minLength; length <= maxNgramLength; length++ {
 			for start := range len(offsets) - length {
-				hashes[int32(crc32.ChecksumIEEE(content[offsets[start]:offsets[start+length]]))] = struct{}{}
+				addNgram(start, length)
+			}
+		}
+		const phraseLength = 2*phraseRadius + 1
+		for start := range len(offsets) - phraseLength {
+			if content[offsets[start+phraseRadius]] == ' ' {
+				addNgram(start, phraseLength)
 			}
 		}
 	}

@@ -26,13 +26,14 @@ const (
 )
 
 // listItemsSQL takes one page from each table by its index, and then the newest of those.
+// The flags 'iq' match @search literally in any letter case.
 const listItemsSQL = `
 	(SELECT id, type, left(prompt, 120) AS title, '' AS excerpt, created_at, thumbnail_key,
 	        CASE type WHEN 'video' THEN output_key ELSE '' END AS video_key,
 	        coalesce((params->'durationSeconds')::int, 0) AS duration_seconds
 	 FROM media_jobs
 	 WHERE user_id = @userID AND (created_at, id) < (@createdAt, @id) AND status = 'succeeded' AND type = ANY (@jobTypes)
-	   AND (@search = '' OR strpos(lower(prompt), lower(@search)) > 0)
+	   AND (@search = '' OR regexp_like(prompt, @search, 'iq'))
 	 ORDER BY created_at DESC, id DESC LIMIT @limit)
 	UNION ALL
 	(SELECT id, operation, left(coalesce(nullif(source_file_name, ''), nullif(query, ''), output_text), 120),
@@ -40,14 +41,14 @@ const listItemsSQL = `
 	 FROM tool_runs
 	 WHERE user_id = @userID AND (created_at, id) < (@createdAt, @id) AND @includesText
 	   AND (status = 'done' OR (status = 'cancelled' AND completed_count > 0))
-	   AND (@search = '' OR strpos(lower(concat_ws(E'\n', source_file_name, query, output_text)), lower(@search)) > 0)
+	   AND (@search = '' OR regexp_like(concat_ws(E'\n', source_file_name, query, output_text), @search, 'iq'))
 	 ORDER BY created_at DESC, id DESC LIMIT @limit)
 	UNION ALL
 	(SELECT id, 'analysis', left(summary, 120), '', created_at, (SELECT object_key FROM uploads WHERE uploads.id = upload_id), '', 0
 	 FROM photo_analyses
 	 WHERE user_id = @userID AND (created_at, id) < (@createdAt, @id) AND @includesText
-	   AND (@search = '' OR strpos(lower(summary), lower(@search)) > 0 OR EXISTS (
-	       SELECT FROM jsonb_array_elements(labels) label WHERE strpos(lower(label->>'description'), lower(@search)) > 0))
+	   AND (@search = '' OR regexp_like(summary, @search, 'iq') OR EXISTS (
+	       SELECT FROM jsonb_array_elements(labels) label WHERE regexp_like(label->>'description', @search, 'iq')))
 	 ORDER BY created_at DESC, id DESC LIMIT @limit)
 	ORDER BY created_at DESC, id DESC LIMIT @limit`
 

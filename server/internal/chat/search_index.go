@@ -26,9 +26,9 @@ const (
 	indexDelay = 5 * time.Minute
 )
 
-// hashNgrams returns the distinct hashes of the n-grams of texts that have at least minLength
-// characters or a space at their center, and a hash of userID, which limits an index
-// lookup to that user's rows.
+// hashNgrams returns the distinct hashes of the n-grams of texts from minLength to maxNgramLength
+// characters, of the phraseRadius characters around each space, and of userID, which limits an
+// index lookup to that user's rows.
 func hashNgrams(userID uuid.UUID, minLength int, texts ...string) []int32 {
 	hashes := map[int32]struct{}{int32(crc32.ChecksumIEEE(userID[:])): {}}
 	for _, text := range texts {
